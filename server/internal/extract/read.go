@@ -1,0 +1,69 @@
+package extract
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"io"
+	"os"
+	"runtime"
+	"slices"
+	"strings"
+
+	"github.com/paulmach/osm"
+	"github.com/paulmach/osm/osmpbf"
+	"github.com/paulmach/osm/osmxml"
+)
+
+var errNoStreets = errors.New("no way has a highway tag: the file is empty, truncated or not an OpenStreetMap extract")
+
+// Read loads the .osm.pbf or .osm file at path. Every error names path.
+func Read(ctx context.Context, path string) (*Extract, error) {
+	result, err := readFile(ctx, path)
+	if err != nil {
+		return nil, fmt.Errorf("read OpenStreetMap extract %s: %w", path, err)
+	}
+	return result, nil
+}
+
+func readFile(ctx context.Context, path string) (*Extract, error) {
+	file, err := os.Open(path) //nolint:gosec // The operator chooses path.
+	if err != nil {
+		return nil, err
+	}
+	defer func() { _ = file.Close() }()
+
+	switch lowerPath := strings.ToLower(path); {
+	case strings.HasSuffix(lowerPath, ".pbf"):
+		return readPBF(ctx, file)
+	case strings.HasSuffix(lowerPath, ".osm"):
+		return scanObjects(osmxml.New(ctx, file))
+	default:
+		return nil, errors.New("the file name must end in .osm.pbf or .osm")
+	}
+}
+
+func readPBF(ctx context.Context, reader io.Reader) (*Extract, error) {
+	result, err := scanObjects(osmpbf.New(ctx, reader, runtime.GOMAXPROCS(0)))
+	if err != nil {
+		return nil, err
+	}
+	return result, checkLastBlock(result)
+}
+
+func scanObjects(scanner osm.Scanner) (*Extract, error) {
+	defer func() { _ = scanner.Close() }()
+
+	result := &Extract{}
+	for scanner.Scan() {
+		result.add(scanner.Object())
+	}
+	if err := scanner.Err(); err != nil {
+		return nil, fmt.Errorf("the file is truncated or not in the format of its extension: %w", err)
+	}
+	if !slices.ContainsFunc(result.Ways, func(way Way) bool { return way.Tags.HasTag("highway") }) {
+		return nil, errNoStreets
+	}
+	result.sortByID()
+	return result, nil
+}
