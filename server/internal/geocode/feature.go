@@ -1,0 +1,101 @@
+package geocode
+
+import (
+	"github.com/paulmach/osm"
+
+	"ascent/internal/extract"
+	"ascent/internal/localized"
+)
+
+// notabilityBonus raises the importance of a feature that has a Wikidata or Wikipedia entry.
+const notabilityBonus = 8
+
+// feature is one name that an OpenStreetMap element gives to a location. An element gives up to
+// three: its own, its building's and its street's.
+type feature struct {
+	circle
+	name       localized.Text
+	aliases    []string
+	category   *category
+	importance float64
+	// house is set on the feature that names the street of an address.
+	house *house
+}
+
+// listFeatures returns the features of every element of source.
+func listFeatures(source *extract.Extract) []feature {
+	features := make([]feature, 0, len(source.Ways)/2)
+	addElement := func(tags osm.Tags, measure func() (circle, bool)) {
+		described := describeElement(tags)
+		if len(described) == 0 {
+			return
+		}
+		if extent, found := measure(); found {
+			for _, feature := range described {
+				feature.circle = circle{extent.centre, max(extent.radiusMeters, feature.category.radiusMeters)}
+				features = append(features, feature)
+			}
+		}
+	}
+	for _, node := range source.Nodes {
+		addElement(node.Tags, func() (circle, bool) { return circle{centre: node.Point}, true })
+	}
+	for index := range source.Ways {
+		way := &source.Ways[index]
+		addElement(way.Tags, func() (circle, bool) { return measureWay(source, way) })
+	}
+	for _, relation := range source.Relations {
+		addElement(relation.Tags, func() (circle, bool) { return measureRelation(source, relation) })
+	}
+	return features
+}
+
+// describeElement returns the features of an element with tags, without their extent.
+func describeElement(tags osm.Tags) []feature {
+	var features []feature
+	name, buildingName := readName(tags, "name"), readName(tags, "addr:housename")
+	if blockNamePattern.MatchString(name.En) {
+		name, aliases := nameBlock(name, buildingName)
+		features = appendFeature(features, feature{name: name, aliases: aliases, category: categoryBlock})
+	} else if name != (localized.Text{}) {
+		features = appendFeature(features, describeNamedElement(name, tags))
+	}
+	if buildingName != name && !blockNamePattern.MatchString(buildingName.En) {
+		features = appendFeature(features, feature{name: buildingName, category: categoryBuilding})
+	}
+	if house, found := parseHouseNumber(tags.Find("addr:housenumber")); found {
+		street := readName(tags, "addr:street")
+		if street == (localized.Text{}) {
+			street = readName(tags, "addr:place")
+		}
+		features = appendFeature(features, feature{name: street, category: categoryAddressed, house: &house})
+	}
+	return features
+}
+
+func describeNamedElement(name localized.Text, tags osm.Tags) feature {
+	described := feature{name: name, category: findCategory(tags)}
+	if described.category == nil {
+		return described
+	}
+	if described.category.isStation() {
+		described.name, described.aliases = nameStation(name)
+	}
+	described.aliases = append(described.aliases, readAliases(tags)...)
+	if !described.category.isChained && described.category != categoryStop {
+		described.aliases = append(described.aliases, listSynonyms(described.name, tags)...)
+	}
+	if tags.HasTag("wikidata") || tags.HasTag("wikipedia") {
+		described.importance = notabilityBonus
+	}
+	return described
+}
+
+// appendFeature adds described to features unless it has no name or no category.
+func appendFeature(features []feature, described feature) []feature {
+	if described.name == (localized.Text{}) || described.category == nil {
+		return features
+	}
+	described.importance += described.category.importance
+	return append(features, described)
+}
