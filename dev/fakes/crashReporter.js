@@ -1,0 +1,4 @@
+export const silentCrashReporter = {
+  reportError: () => {},
+  recordFailedRequest: () => {},
+};

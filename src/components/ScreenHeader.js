@@ -1,0 +1,44 @@
+import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { useLocale } from '../hooks/useLocale';
+import { sizes, spacing } from '../styles/metrics';
+import AppText from './AppText';
+import IconButton from './IconButton';
+
+const LONG_TITLE_LENGTH = 18;
+
+/** The title, with a back button on every screen outside the tabs. */
+export default function ScreenHeader({ title, actions }) {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const isInStack = useNavigationState((state) => state.type === 'stack');
+  return (
+    <View style={styles.header}>
+      {isInStack && (
+        <IconButton icon="arrow-back" label={t('common.goBack')} onPress={() => navigation.goBack()} />
+      )}
+      <AppText
+        variant={title.length > LONG_TITLE_LENGTH ? 'headline' : 'title'}
+        role="heading"
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.headerButton + 2 * spacing.gap,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.gap,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+  },
+  title: { flex: 1 },
+});

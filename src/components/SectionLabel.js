@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+
+import AppText from './AppText';
+
+export default function SectionLabel({ children }) {
+  return (
+    <AppText variant="label" role="heading" style={styles.label}>
+      {children}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { marginTop: 6 },
+});

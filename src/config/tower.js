@@ -1,0 +1,4 @@
+export const LOWEST_LEVEL = 1;
+export const HIGHEST_LEVEL = 118;
+export const HOTEL_LEVELS = { levelFrom: 102, levelTo: HIGHEST_LEVEL };
+export const DINING_LEVEL = 101;

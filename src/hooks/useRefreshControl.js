@@ -1,0 +1,16 @@
+import { RefreshControl } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+/** Returns a themed element for the `refreshControl` prop of a scroll view or list. */
+export function useRefreshControl({ isRefreshing, refresh }) {
+  const { colors } = useTheme();
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.surfaceRaised}
+    />
+  );
+}

@@ -1,0 +1,8 @@
+import { createContext, use } from 'react';
+
+export const ServicesContext = createContext(null);
+
+/** Returns the services that the entry point handed to App, plus the `http` client. */
+export function useServices() {
+  return use(ServicesContext);
+}

@@ -1,0 +1,51 @@
+import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import { persistStore } from 'redux-persist';
+
+import { CONTENT_TYPES } from '../config/contentSchemas';
+import { chooseLanguage } from '../utils/language';
+import { contentRequestsReducer, createContentCacheReducer, createContentCacheSchema } from './contentSlice';
+import { createDeviceState, deviceReducer } from './deviceSlice';
+import { downloadsReducer, downloadsSchema, transfersReducer } from './downloadsSlice';
+import { editorSessionReducer } from './editorSessionSlice';
+import { journeyReducer, journeySchema } from './journeySlice';
+import { persistSlice } from './persistSlice';
+import { savedItemsReducer, savedItemsSchema } from './savedItemsSlice';
+import { createSettingsReducer, settingsSchema } from './settingsSlice';
+import { shuttleReducer, shuttleSchema } from './shuttleSlice';
+
+/** One storage key for each type keeps every value under Android's 2 MB row limit. */
+function createContentReducer(storage) {
+  const entries = CONTENT_TYPES.map((type) => [
+    type,
+    persistSlice(storage, `content:${type}`, createContentCacheReducer(type), createContentCacheSchema(type)),
+  ]);
+  return combineReducers(Object.fromEntries(entries));
+}
+
+export function createAppStore(services) {
+  const { storage } = services;
+  const settingsReducer = createSettingsReducer(chooseLanguage(services.deviceLanguageTag));
+  const store = configureStore({
+    reducer: {
+      content: createContentReducer(storage),
+      contentRequests: contentRequestsReducer,
+      device: deviceReducer,
+      downloads: persistSlice(storage, 'downloads', downloadsReducer, downloadsSchema),
+      editorSession: editorSessionReducer,
+      journey: persistSlice(storage, 'journey', journeyReducer, journeySchema),
+      savedItems: persistSlice(storage, 'savedItems', savedItemsReducer, savedItemsSchema),
+      settings: persistSlice(storage, 'settings', settingsReducer, settingsSchema),
+      shuttle: persistSlice(storage, 'shuttle', shuttleReducer, shuttleSchema),
+      transfers: transfersReducer,
+    },
+    preloadedState: { device: createDeviceState(services.clock.getTime()) },
+    // Both development checks walk the whole content cache on every action.
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        serializableCheck: false,
+        immutableCheck: false,
+      }),
+  });
+  return { store, persistor: persistStore(store) };
+}

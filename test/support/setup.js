@@ -1,0 +1,23 @@
+import { configure } from '@testing-library/react-native';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// The real component loads its font asynchronously and sets state after the test has ended.
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+
+// FlashList renders no row until native layout reports a size.
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+
+// Screen tests run on fake timers, so this is simulated time and does not depend on the machine.
+configure({ asyncUtilTimeout: 3000 });
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+// React Navigation's stack reads this deprecated export, which prints a warning in every test file.
+Object.defineProperty(require('react-native'), 'InteractionManager', { value: undefined });
