@@ -1,0 +1,107 @@
+package transit
+
+import (
+	"math"
+
+	"ascent/internal/geo"
+)
+
+const (
+	// nearbyMeters is the straight-line radius within which every direct line is listed: the promised 400 m,
+	// plus an allowance for the distance between the tower's centre and its entrance.
+	nearbyMeters = 425
+	// majorNearbyMeters is the same radius for stations and piers.
+	majorNearbyMeters = 1000
+
+	// usualWalkMeters is the longest walk to a stop, unless only a walk of up to maxWalkMeters will do.
+	usualWalkMeters = 1200
+	maxWalkMeters   = 3000
+
+	// minMetersPerDegree is less than the length of a degree of latitude anywhere.
+	minMetersPerDegree = 110_000
+)
+
+// endWalks are the walks between one end of a request and the stops around it.
+type endWalks struct {
+	all []footpath
+	// nearby is the part of all whose direct lines are all listed.
+	nearby []footpath
+}
+
+// findEndWalks returns the walks of at most limitMeters between end and a stop, and the walks to the stops
+// within nearbyMeters of end even if those are longer. otherEnd is the other end of the request.
+func (q *query) findEndWalks(end, otherEnd geo.Point, limitMeters float64) (endWalks, error) {
+	footpaths, err := q.findFootpaths(end, limitMeters)
+	if err == nil && limitMeters < maxWalkMeters && !q.reachesNearbyStops(end, footpaths) {
+		footpaths, err = q.appendDetours(footpaths, end)
+	}
+	if err != nil {
+		return endWalks{}, err
+	}
+	radiusMeters := q.getNearbyRadius(end, footpaths)
+	var walks endWalks
+	for _, path := range footpaths {
+		meters := q.getStopMeters(end, path.stop)
+		if meters > nearbyMeters && meters > q.getStopMeters(otherEnd, path.stop) {
+			continue // A ride to or from this stop would leave most of the trip to be walked.
+		}
+		walks.all = append(walks.all, path)
+		if meters <= radiusMeters || q.timetable.stops[path.stop].isMajor && meters <= majorNearbyMeters {
+			walks.nearby = append(walks.nearby, path)
+		}
+	}
+	return walks, nil
+}
+
+func (q *query) findFootpaths(end geo.Point, limitMeters float64) ([]footpath, error) {
+	reaches, err := q.footpaths.index.FindReachable(end, limitMeters, q.StepFree)
+	if err != nil {
+		return nil, err
+	}
+	return keepFastest(q.footpaths.appendFootpaths(nil, link{accessPoint: noAccessPoint}, reaches, q.StepFree)), nil
+}
+
+// reachesNearbyStops reports whether footpaths lead to every served stop within nearbyMeters of end.
+func (q *query) reachesNearbyStops(end geo.Point, footpaths []footpath) bool {
+	unreachedCount := 0
+	for index := range q.timetable.stops {
+		stop := &q.timetable.stops[index]
+		isInLatitudeBand := math.Abs(stop.point.Lat-end.Lat)*minMetersPerDegree <= nearbyMeters
+		if isInLatitudeBand && len(stop.visits) > 0 && geo.DistanceMeters(end, stop.point) <= nearbyMeters {
+			unreachedCount++
+		}
+	}
+	for _, path := range footpaths {
+		if q.getStopMeters(end, path.stop) <= nearbyMeters {
+			unreachedCount--
+		}
+	}
+	return unreachedCount == 0
+}
+
+// appendDetours adds the walks to the stops that are near end but behind a barrier, such as a motorway.
+func (q *query) appendDetours(footpaths []footpath, end geo.Point) ([]footpath, error) {
+	longPaths, err := q.findFootpaths(end, maxWalkMeters)
+	for _, path := range longPaths {
+		if q.getStopMeters(end, path.stop) <= nearbyMeters {
+			footpaths = append(footpaths, path)
+		}
+	}
+	return keepFastest(footpaths), err
+}
+
+// getNearbyRadius returns nearbyMeters, counted from the nearest stop if no stop is that near to end.
+func (q *query) getNearbyRadius(end geo.Point, footpaths []footpath) float64 {
+	nearestMeters := math.Inf(1)
+	for _, path := range footpaths {
+		nearestMeters = min(nearestMeters, q.getStopMeters(end, path.stop))
+	}
+	if nearestMeters <= nearbyMeters {
+		return nearbyMeters
+	}
+	return nearestMeters + nearbyMeters
+}
+
+func (q *query) getStopMeters(point geo.Point, stop int32) float64 {
+	return geo.DistanceMeters(point, q.timetable.stops[stop].point)
+}
