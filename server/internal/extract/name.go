@@ -10,26 +10,49 @@ import (
 	"ascent/internal/localized"
 )
 
-// ReadName returns the English and Chinese names in tags. A language without a tag of its own is
-// taken from the name tag, which Hong Kong's mappers write as "彌敦道 Nathan Road". En repeats the
-// Chinese name when there is no English one, because clients fall back to En.
+// ReadName returns the English and Chinese names in tags, for display.
 func ReadName(tags osm.Tags) localized.Text {
-	chinese, english := splitBilingualName(tags.Find("name"))
-	chinese = cmp.Or(tags.Find("name:zh-Hant"), tags.Find("name:zh"), chinese)
-	return localized.Text{En: cmp.Or(tags.Find("name:en"), english, chinese), Zh: chinese}
+	return FillEnglish(ReadNameTag(tags, "name"))
 }
 
-// splitBilingualName separates the words of name that contain Han characters from the others.
-func splitBilingualName(name string) (chinese, english string) {
-	var chineseWords, englishWords []string
-	for word := range strings.FieldsSeq(name) {
-		if strings.ContainsFunc(word, isHan) {
-			chineseWords = append(chineseWords, word)
-		} else {
-			englishWords = append(englishWords, word)
+// FillEnglish repeats the Chinese name when there is no English one, because clients fall back to En.
+func FillEnglish(name localized.Text) localized.Text {
+	return localized.Text{En: cmp.Or(name.En, name.Zh), Zh: name.Zh}
+}
+
+// ReadNameTag returns the value of a tag such as name or addr:street in each language that it has.
+// A language without a tag of its own, such as name:en, is taken from the tag key itself.
+func ReadNameTag(tags osm.Tags, key string) localized.Text {
+	var combined, english, chinese, traditional string
+	for _, tag := range tags {
+		switch language, found := strings.CutPrefix(tag.Key, key); {
+		case !found:
+		case language == "":
+			combined = tag.Value
+		case language == ":en":
+			english = tag.Value
+		case language == ":zh":
+			chinese = tag.Value
+		case language == ":zh-Hant":
+			traditional = tag.Value
 		}
 	}
-	return strings.Join(chineseWords, " "), strings.Join(englishWords, " ")
+	split := splitBilingualName(combined)
+	return localized.Text{En: cmp.Or(english, split.En), Zh: cmp.Or(traditional, chinese, split.Zh)}
+}
+
+// splitBilingualName splits the form that Hong Kong's mappers use, "彌敦道 Nathan Road", at the first
+// space after the last Han character. It also accepts the English name first.
+func splitBilingualName(name string) localized.Text {
+	lastHan := strings.LastIndexFunc(name, isHan)
+	if lastHan < 0 {
+		return localized.Text{En: name}
+	}
+	if chineseEnd, english, found := strings.Cut(name[lastHan:], " "); found {
+		return localized.Text{En: strings.TrimSpace(english), Zh: name[:lastHan] + chineseEnd}
+	}
+	chineseStart := strings.LastIndexByte(name[:strings.IndexFunc(name, isHan)], ' ') + 1
+	return localized.Text{En: strings.TrimSpace(name[:chineseStart]), Zh: name[chineseStart:]}
 }
 
 func isHan(character rune) bool {

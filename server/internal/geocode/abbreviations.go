@@ -18,6 +18,7 @@ var abbreviations = map[string]string{
 	"hk": "hongkong", "kln": "kowloon", "nt": "newterritories", "tst": "tsimshatsui",
 	"cwb": "causewaybay", "tko": "tseungkwano", "ymt": "yaumatei", "ssp": "shamshuipo",
 	"mk": "mongkok", "tkt": "taikoktsui", "syp": "saiyingpun", "lkf": "lankwaifong",
+	"ifc": "internationalfinancecentre",
 }
 
 // roadSections are expanded only after "road" or "street", as in "Queen's Rd C".

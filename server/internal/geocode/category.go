@@ -42,7 +42,7 @@ var (
 	categoryStreet        = &category{importance: 30, scale: scaleStreet, isChained: true}
 	categoryVillage       = &category{importance: 34, scale: scaleDistrict, radiusMeters: 400}
 	categoryFacility      = &category{importance: 36, scale: scaleBuilding}
-	categoryMainRoad      = &category{importance: 40, scale: scaleStreet, isChained: true}
+	categoryMainRoad      = &category{importance: 36, scale: scaleStreet, isChained: true}
 	categoryNeighbourhood = &category{importance: 46, scale: scaleDistrict, radiusMeters: 900}
 	categoryLandmark      = &category{importance: 50, scale: scaleBuilding}
 	categoryLocalStation  = &category{importance: 50, scale: scaleBuilding, radiusMeters: 100}
@@ -64,7 +64,7 @@ func newRule(category *category, key, values string) categoryRule {
 	return categoryRule{key: key, values: strings.Fields(values), category: category}
 }
 
-// categoryRules are tried in order. A nil category excludes features that nobody starts a trip
+// The first of categoryRules that matches decides. A nil category excludes features that nobody starts a trip
 // from, or that carry the name of something else, as a subway entrance does.
 var categoryRules = []categoryRule{
 	newRule(nil, "type", "route route_master superroute network public_transport waterway street restriction"),
@@ -114,15 +114,27 @@ var categoryRules = []categoryRule{
 	newRule(nil, "waterway", "stream river drain ditch canal"),
 }
 
+// ruleIndexesByKey spares findCategory a pass over the tags for each rule.
+var ruleIndexesByKey = func() map[string][]int {
+	indexes := map[string][]int{}
+	for index, rule := range categoryRules {
+		indexes[rule.key] = append(indexes[rule.key], index)
+	}
+	return indexes
+}()
+
 // findCategory returns the category of a feature with tags, or nil if it is not to be indexed.
 func findCategory(tags osm.Tags) *category {
-	for _, rule := range categoryRules {
-		value := tags.Find(rule.key)
-		if value != "" && (len(rule.values) == 0 || slices.Contains(rule.values, value)) {
-			return rule.category
+	found, firstIndex := categoryOther, len(categoryRules)
+	for _, tag := range tags {
+		for _, index := range ruleIndexesByKey[tag.Key] {
+			rule := categoryRules[index]
+			if index < firstIndex && (len(rule.values) == 0 || slices.Contains(rule.values, tag.Value)) {
+				found, firstIndex = rule.category, index
+			}
 		}
 	}
-	return categoryOther
+	return found
 }
 
 func (c *category) isStation() bool {

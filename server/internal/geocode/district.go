@@ -3,6 +3,7 @@ package geocode
 import (
 	"slices"
 
+	"ascent/internal/extract"
 	"ascent/internal/geo"
 	"ascent/internal/localized"
 )
@@ -42,7 +43,7 @@ func (i *Index) findDistrict(result match) *localized.Text {
 	if nearest == nil {
 		return nil
 	}
-	name := fillEnglish(nearest.name)
+	name := extract.FillEnglish(nearest.name)
 	return &name
 }
 

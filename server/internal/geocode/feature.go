@@ -1,6 +1,9 @@
 package geocode
 
 import (
+	"slices"
+	"strings"
+
 	"github.com/paulmach/osm"
 
 	"ascent/internal/extract"
@@ -26,6 +29,9 @@ type feature struct {
 func listFeatures(source *extract.Extract) []feature {
 	features := make([]feature, 0, len(source.Ways)/2)
 	addElement := func(tags osm.Tags, measure func() (circle, bool)) {
+		if !slices.ContainsFunc(tags, isNameOrAddress) {
+			return
+		}
 		described := describeElement(tags)
 		if len(described) == 0 {
 			return
@@ -50,11 +56,15 @@ func listFeatures(source *extract.Extract) []feature {
 	return features
 }
 
+func isNameOrAddress(tag osm.Tag) bool {
+	return strings.HasPrefix(tag.Key, "name") || strings.HasPrefix(tag.Key, "addr:house")
+}
+
 // describeElement returns the features of an element with tags, without their extent.
 func describeElement(tags osm.Tags) []feature {
 	var features []feature
-	name, buildingName := readName(tags, "name"), readName(tags, "addr:housename")
-	if blockNamePattern.MatchString(name.En) {
+	name, buildingName := extract.ReadNameTag(tags, "name"), extract.ReadNameTag(tags, "addr:housename")
+	if blockNamePattern.MatchString(name.En) && findCategory(tags) != categoryLandmark {
 		name, aliases := nameBlock(name, buildingName)
 		features = appendFeature(features, feature{name: name, aliases: aliases, category: categoryBlock})
 	} else if name != (localized.Text{}) {
@@ -64,11 +74,11 @@ func describeElement(tags osm.Tags) []feature {
 		features = appendFeature(features, feature{name: buildingName, category: categoryBuilding})
 	}
 	if house, found := parseHouseNumber(tags.Find("addr:housenumber")); found {
-		street := readName(tags, "addr:street")
+		street := extract.ReadNameTag(tags, "addr:street")
 		if street == (localized.Text{}) {
-			street = readName(tags, "addr:place")
+			street = extract.ReadNameTag(tags, "addr:place")
 		}
-		features = appendFeature(features, feature{name: street, category: categoryAddressed, house: &house})
+		features = appendFeature(features, feature{name: street, aliases: listRoadNames(street), category: categoryAddressed, house: &house})
 	}
 	return features
 }
@@ -82,13 +92,15 @@ func describeNamedElement(name localized.Text, tags osm.Tags) feature {
 		described.name, described.aliases = nameStation(name)
 	}
 	described.aliases = append(described.aliases, readAliases(tags)...)
-	if !described.category.isChained && described.category != categoryStop {
-		described.aliases = append(described.aliases, listSynonyms(described.name, tags)...)
-	}
-	if tags.HasTag("wikidata") || tags.HasTag("wikipedia") {
+	described.aliases = append(described.aliases, listSynonyms(described, tags)...)
+	if isNotable(tags) {
 		described.importance = notabilityBonus
 	}
 	return described
+}
+
+func isNotable(tags osm.Tags) bool {
+	return tags.HasTag("wikidata") || tags.HasTag("wikipedia")
 }
 
 // appendFeature adds described to features unless it has no name or no category.

@@ -46,13 +46,17 @@ func measureWay(source *extract.Extract, way *extract.Way) (circle, bool) {
 
 // measureRelation returns the extent of the member ways of relation. Of several outlines, such as
 // the campuses of a university, it takes the largest, because their common centre is in none.
+// It reports false for a relation that the edge of the extract cuts, whose centre is unknown.
 func measureRelation(source *extract.Extract, relation *osm.Relation) (circle, bool) {
 	var largest circle
 	var outlinePoints []geo.Point // of the outlines that are made of several ways
 	for _, member := range relation.Members {
-		way, found := source.FindWay(osm.WayID(member.Ref))
-		if !found || member.Type != osm.TypeWay {
+		if member.Type != osm.TypeWay {
 			continue
+		}
+		way, found := source.FindWay(osm.WayID(member.Ref))
+		if !found {
+			return circle{}, false
 		}
 		if !isClosed(way) {
 			outlinePoints = append(outlinePoints, samplePoints(source, way)...)

@@ -27,6 +27,9 @@ type Index struct {
 	names keyTable
 	// suffixes holds each name from its second word on, from its third, and so on.
 	suffixes keyTable
+	// secondCharacters holds each Chinese name from its second character on. It finds a wrong first
+	// character in one lookup, where names would take one for each of thousands.
+	secondCharacters keyTable
 	// areas is the part of names that belongs to districts and regions.
 	areas keyTable
 	// districts are the records that label a result.
@@ -46,13 +49,20 @@ func NewIndex(source *extract.Extract) *Index {
 	index.records = slices.Clone(index.records)
 	index.names = sortKeyTable(index.names)
 	index.suffixes = sortKeyTable(index.suffixes)
-	for _, entry := range index.names {
-		if index.records[entry.recordIndex].category.scale >= scaleDistrict {
-			index.areas = append(index.areas, entry)
-		}
-	}
+	index.areas = index.listAreaEntries()
+	index.secondCharacters = sortKeyTable(index.names.dropFirstHanCharacters())
 	index.districts = listDistricts(index.records)
 	return index
+}
+
+func (i *Index) listAreaEntries() keyTable {
+	var areas keyTable
+	for _, entry := range i.names {
+		if i.records[entry.recordIndex].category.scale >= scaleDistrict {
+			areas = append(areas, entry)
+		}
+	}
+	return areas
 }
 
 func (i *Index) addCluster(cluster []*feature) {
@@ -62,25 +72,24 @@ func (i *Index) addCluster(cluster []*feature) {
 
 	names := listLanguages(merged.name)
 	for _, name := range names {
-		words := expandAbbreviations(splitWords(name))
-		key := i.addName(name, keyEntry{recordIndex: recordIndex})
-		if merged.category != categoryBlock {
-			i.addSuffixes(words, keyEntry{key: key, recordIndex: recordIndex})
-		}
+		i.addName(name, keyEntry{recordIndex: recordIndex}, merged.category != categoryBlock)
 	}
 	for _, alias := range listAliases(cluster, names) {
-		i.addName(alias, keyEntry{recordIndex: recordIndex, isAlias: true})
+		i.addName(alias, keyEntry{recordIndex: recordIndex, isAlias: true}, false)
 	}
 }
 
-// listAliases returns the names in cluster other than mainNames. The aliases of a bus stop or a
-// shop say nothing about a larger place that absorbed it, so they are left out.
+// listAliases returns the names in cluster other than mainNames. The aliases of a shop say nothing
+// about a building that absorbed it, nor those of a building about a district, so they are left out.
 func listAliases(cluster []*feature, mainNames []string) []string {
+	smallestScale := min(cluster[0].category.scale, scaleBuilding)
+	if cluster[0].category.scale >= scaleDistrict {
+		smallestScale = scaleDistrict
+	}
 	var aliases []string
 	for _, member := range cluster {
-		if member == cluster[0] || member.category.scale > scalePremises {
-			aliases = append(aliases, member.name.Zh)
-			aliases = append(aliases, member.aliases...)
+		if member.category.scale >= smallestScale {
+			aliases = append(append(aliases, member.name.Zh), member.aliases...)
 		}
 	}
 	slices.Sort(aliases)
@@ -89,22 +98,25 @@ func listAliases(cluster []*feature, mainNames []string) []string {
 	})
 }
 
-// addName indexes name both as written and with its abbreviations expanded, and returns the
-// expanded key.
-func (i *Index) addName(name string, entry keyEntry) string {
+// addName indexes name both as written and with its abbreviations expanded.
+func (i *Index) addName(name string, entry keyEntry, withSuffixes bool) {
 	words := splitWords(name)
 	for _, word := range words {
 		if _, found := i.vocabulary[word]; !found {
 			i.vocabulary[strings.Clone(word)] = struct{}{}
 		}
 	}
-	expandedKey := joinKey(expandAbbreviations(words))
-	for _, entry.key = range slices.Compact([]string{expandedKey, joinKey(words)}) {
-		if entry.key != "" {
-			i.names = append(i.names, entry)
-		}
+	expanded := expandAbbreviations(words)
+	if !slices.Equal(expanded, words) {
+		entry.key = joinKey(words)
+		i.names = append(i.names, entry)
 	}
-	return expandedKey
+	if entry.key = joinKey(expanded); entry.key != "" {
+		i.names = append(i.names, entry)
+	}
+	if withSuffixes {
+		i.addSuffixes(expanded, entry)
+	}
 }
 
 // addSuffixes indexes the ends of entry.key, whose words are given. They share its memory.

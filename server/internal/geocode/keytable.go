@@ -58,3 +58,33 @@ func (t keyTable) find(key string, isPrefix bool) keyTable {
 func (t keyTable) keepComplete(prefixLength int) keyTable {
 	return t[:sort.Search(len(t), func(index int) bool { return len(t[index].key) > prefixLength })]
 }
+
+// findWordsInOrder returns the entries that start with the first words and contain the others in
+// order: "convention centre" finds "conventionandexhibitioncentre".
+func (t keyTable) findWordsInOrder(words []string) keyTable {
+	leadCount := 1
+	for leadCount < len(words) && measureKey(joinKey(words[:leadCount])) < minSuffixLength {
+		leadCount++
+	}
+	if leadCount == len(words) {
+		return nil
+	}
+	lead := joinKey(words[:leadCount])
+	var found keyTable
+	for _, entry := range t.narrow(0, lead) {
+		if containsInOrder(entry.key[len(lead):], words[leadCount:]) {
+			found = append(found, entry)
+		}
+	}
+	return found
+}
+
+func containsInOrder(key string, words []string) bool {
+	for _, word := range words {
+		var found bool
+		if _, key, found = strings.Cut(key, word); !found {
+			return false
+		}
+	}
+	return true
+}

@@ -11,6 +11,7 @@ const (
 	prefixPenalty      = 80
 	suffixPenalty      = 95
 	typoPenalty        = 130
+	omittedWordPenalty = 150
 	missingBytePenalty = 0.2
 	// unknownHousePenalty applies to a street that is offered in place of a house number on it.
 	unknownHousePenalty = 40
@@ -63,23 +64,26 @@ func (i *Index) matchName(text phrase, visit func(match)) {
 	}
 }
 
-// matchMisspeltName finds the places whose name starts with text after one correction.
-func (i *Index) matchMisspeltName(text phrase, visit func(match)) {
-	i.visitCorrections(i.names, text, visit)
+// matchApproximateName finds the places whose name starts with text after one correction, or has
+// the words of text with others between them.
+func (i *Index) matchApproximateName(text phrase, visit func(match)) {
+	for _, key := range text.listKeys() {
+		corrections := append(i.names.findCorrections(key), i.secondCharacters.findFirstHanCorrections(key)...)
+		i.visitCorrections(corrections, text.isOpen && canBeMisspeltPrefix(key), visit)
+	}
+	words := expandAbbreviations(text.words)
+	for _, table := range []keyTable{i.names, i.suffixes} {
+		i.visitEntries(table.findWordsInOrder(words), len(joinKey(words)), match{score: -omittedWordPenalty, isPartial: true}, visit)
+	}
 }
 
-func (i *Index) visitCorrections(table keyTable, text phrase, visit func(match)) {
-	for _, key := range text.listKeys() {
-		if measureKey(key) < minTypoKeyLength {
-			continue
+func (i *Index) visitCorrections(corrections []correction, isPrefix bool, visit func(match)) {
+	for _, correction := range corrections {
+		entries := correction.entries
+		if !isPrefix {
+			entries = entries.keepComplete(correction.keyLength)
 		}
-		for _, correction := range table.findCorrections(key) {
-			entries := correction.entries
-			if !text.isOpen || !canBeMisspeltPrefix(key) {
-				entries = entries.keepComplete(correction.keyLength)
-			}
-			i.visitEntries(entries, correction.keyLength, match{score: -typoPenalty, hasTypo: true}, visit)
-		}
+		i.visitEntries(entries, correction.keyLength, match{score: -typoPenalty, hasTypo: true}, visit)
 	}
 }
 
@@ -121,7 +125,8 @@ func matchNameOrAddress(matchNames matcher, text phrase, visit func(match)) {
 		}
 		if len(houses) == 0 && street.record.category.isChained {
 			street.score -= unknownHousePenalty
-			street.isPartial = street.isPartial || !street.record.isCompact()
+			// The centre of a short street can stand for any address on it.
+			street.isPartial = street.isPartial || street.record.streetSpanMeters > maxMergeGapMeters
 			visit(street)
 		}
 	})

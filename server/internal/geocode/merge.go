@@ -9,8 +9,11 @@ import (
 	"ascent/internal/localized"
 )
 
-// maxMergeGapMeters is the largest gap between two features of one name that are one place.
-const maxMergeGapMeters = 200
+const (
+	// maxMergeGapMeters is the largest gap between two features of one name that are one place.
+	maxMergeGapMeters       = 200
+	minStreetPointGapMeters = 100
+)
 
 // record is one indexed place: all nearby features of one name.
 type record struct {
@@ -20,11 +23,13 @@ type record struct {
 	importance float64
 	// streetPoints lie along a street, and are empty for other places.
 	streetPoints []geo.Point
-	houses       []house
+	// streetSpanMeters is the distance from centre to the farthest of streetPoints.
+	streetSpanMeters float64
+	houses           []house
 }
 
-// groupByName groups features by their English name, in order of first appearance. A feature
-// that has only a Chinese name joins those that have both.
+// groupByName groups features by the key of their English name, in order of first appearance.
+// A feature that has only a Chinese name joins those that have both.
 func groupByName(features []feature) [][]*feature {
 	englishNames := map[string]string{}
 	for index := range features {
@@ -33,15 +38,19 @@ func groupByName(features []feature) [][]*feature {
 		}
 	}
 	var groups [][]*feature
-	groupIndexes := map[string]int{}
+	groupIndexes, keys := map[string]int{}, map[string]string{}
 	for index := range features {
 		feature := &features[index]
-		key := strings.ToLower(cmp.Or(feature.name.En, englishNames[feature.name.Zh], feature.name.Zh))
-		if _, found := groupIndexes[key]; !found {
-			groupIndexes[key] = len(groups)
-			groups = append(groups, nil)
+		name := cmp.Or(feature.name.En, englishNames[feature.name.Zh], feature.name.Zh)
+		if keys[name] == "" {
+			keys[name] = buildKey(name)
 		}
-		groups[groupIndexes[key]] = append(groups[groupIndexes[key]], feature)
+		groupIndex, found := groupIndexes[keys[name]]
+		if !found {
+			groupIndex, groups = len(groups), append(groups, nil)
+			groupIndexes[keys[name]] = groupIndex
+		}
+		groups[groupIndex] = append(groups[groupIndex], feature)
 	}
 	return groups
 }
@@ -90,14 +99,22 @@ func mergeCluster(cluster []*feature) record {
 		}
 	}
 	if len(merged.streetPoints) > 0 {
-		middle := enclosePoints(merged.streetPoints).centre
-		merged.circle = circle{centre: findNearestPoint(merged.streetPoints, middle, middle)}
+		merged.centreOnStreet()
 	}
 	merged.name = localized.Text{En: strings.Clone(merged.name.En), Zh: strings.Clone(merged.name.Zh)}
 	return merged
 }
 
-// isCompact reports whether the centre of a street can stand for any address on it.
-func (r *record) isCompact() bool {
-	return enclosePoints(r.streetPoints).radiusMeters <= maxMergeGapMeters
+// centreOnStreet moves the centre of r to the middle of its street and thins its points.
+func (r *record) centreOnStreet() {
+	middle := enclosePoints(r.streetPoints).centre
+	r.circle = circle{centre: findNearestPoint(r.streetPoints, middle, middle)}
+	var thinned []geo.Point
+	for _, point := range r.streetPoints {
+		r.streetSpanMeters = max(r.streetSpanMeters, geo.DistanceMeters(r.centre, point))
+		if len(thinned) == 0 || geo.DistanceMeters(point, findNearestPoint(thinned, point, point)) >= minStreetPointGapMeters {
+			thinned = append(thinned, point)
+		}
+	}
+	r.streetPoints = thinned
 }

@@ -33,6 +33,8 @@ func splitWords(text string) []string {
 	folded.Grow(2 * len(text))
 	for index, character := range characters {
 		switch {
+		case character >= 'a' && character <= 'z':
+			folded.WriteByte(byte(character))
 		case isHan(character):
 			if replacement, found := simplified[character]; found {
 				character = replacement
@@ -40,10 +42,10 @@ func splitWords(text string) []string {
 			folded.WriteByte(' ')
 			folded.WriteRune(character)
 			folded.WriteByte(' ')
-		case strings.ContainsRune("'’‘`ʼ", character) || unicode.Is(unicode.Mn, character):
-			// Apostrophes and accents are dropped without ending the word.
 		case unicode.IsLetter(character) || unicode.IsDigit(character):
 			folded.WriteRune(unicode.ToLower(character))
+		case strings.ContainsRune("'’‘`", character) || unicode.IsMark(character):
+			// Apostrophes and accents are dropped without ending the word.
 		case character == '&':
 			folded.WriteString(" and ")
 		case isRangeDash(characters, index):

@@ -1,6 +1,7 @@
 package geocode
 
 import (
+	"cmp"
 	"slices"
 
 	"ascent/internal/geo"
@@ -9,14 +10,18 @@ import (
 const (
 	// qualifierSlackMeters is how far outside a qualifier a place may lie.
 	qualifierSlackMeters = 250
-	// qualifiedPenalty ranks a split query below one whole name, such as "Mong Kok Road".
-	qualifiedPenalty = 70
-	// A qualified place loses a point for each metersPerPenaltyPoint from its qualifier.
-	metersPerPenaltyPoint = 200
-	maxDistancePenalty    = 15
+	// A qualified place loses points with the square of its distance from the qualifier: all of
+	// maxDistancePenalty at the edge of a district, or at minPenaltyRangeMeters from anything smaller.
+	maxDistancePenalty    = 100
+	minPenaltyRangeMeters = 2000
 	// unfinishedQualifierPenalty applies to a district that is still being typed.
 	unfinishedQualifierPenalty = 45
-	maxMisspeltQualifierWords  = 3
+
+	// maxQualifierPlaces bounds the work for a name that hundreds of shops share.
+	maxQualifierPlaces = 32
+
+	otherQualifierCost        = 10
+	maxMisspeltQualifierWords = 3
 )
 
 // territoryKeys name the whole territory, so they exclude no place.
@@ -45,9 +50,20 @@ func (i *Index) findQualifier(text phrase) (qualifier, bool) {
 		i.visitEntries(i.areas.find(key, true), len(key), match{}, addPlace)
 	}
 	if len(places) == 0 && len(text.words) <= maxMisspeltQualifierWords && !containsHan(key) {
-		i.visitCorrections(i.areas, phrase{words: text.words}, addPlace)
+		i.visitCorrections(i.areas.findCorrections(key), false, addPlace)
 	}
-	return places, len(places) > 0
+	slices.SortStableFunc(places, func(a, b match) int { return cmp.Compare(b.score, a.score) })
+	return places[:min(len(places), maxQualifierPlaces)], len(places) > 0
+}
+
+// measureCost is low for an exact area, so that "Kowloon, Hong Kong" is read as two areas even if
+// some shop has that whole name.
+func (q qualifier) measureCost() int {
+	isExactArea := func(place match) bool { return place.getScale() >= scaleDistrict && !place.isPartial && !place.hasTypo }
+	if len(q) == 0 || slices.ContainsFunc(q, isExactArea) {
+		return 1
+	}
+	return otherQualifierCost
 }
 
 // applyQualifiers reports whether subject lies in every qualifier. It returns subject scored by
@@ -64,11 +80,17 @@ func applyQualifiers(subject match, qualifiers []qualifier) (match, bool) {
 
 func (q qualifier) apply(subject match) (match, bool) {
 	best, isInside := subject, len(q) == 0
+	namesDistrict := slices.ContainsFunc(q, func(area match) bool { return area.getScale() == scaleDistrict })
 	for _, area := range q {
 		if area.getScale() < subject.getScale() || area.record == subject.record {
 			continue
 		}
-		if qualified, fits := qualifyMatch(subject, area); fits && (!isInside || qualified.score > best.score) {
+		qualified, fits := qualifyMatch(subject, area)
+		// "Wan Chai" is first the town and only then the administrative district around it.
+		if namesDistrict && area.getScale() == scaleRegion {
+			qualified.score -= maxDistancePenalty
+		}
+		if fits && (!isInside || qualified.score > best.score) {
 			best, isInside = qualified, true
 		}
 	}
@@ -76,17 +98,19 @@ func (q qualifier) apply(subject match) (match, bool) {
 }
 
 func qualifyMatch(subject, area match) (match, bool) {
+	isRegion := area.getScale() == scaleRegion
 	reachMeters := area.radiusMeters + qualifierSlackMeters
+	if geo.DistanceMeters(subject.centre, area.centre) > reachMeters+subject.record.streetSpanMeters+area.record.streetSpanMeters {
+		return subject, false
+	}
 	areaPoint := area.snapTo(subject.snapTo(area.centre))
 	// A region is too large to choose a part of a street, unless the middle lies outside it.
-	if area.getScale() < scaleRegion || geo.DistanceMeters(subject.centre, areaPoint) > reachMeters {
+	if !isRegion || geo.DistanceMeters(subject.centre, areaPoint) > reachMeters {
 		subject.centre = subject.snapTo(areaPoint)
 	}
 	meters := geo.DistanceMeters(subject.centre, areaPoint)
-	if area.getScale() == scaleRegion {
-		subject.score -= maxDistancePenalty
-	} else {
-		subject.score -= min(meters/metersPerPenaltyPoint, maxDistancePenalty)
+	if share := meters / max(reachMeters, minPenaltyRangeMeters); !isRegion {
+		subject.score -= maxDistancePenalty * share * share
 	}
 	if area.hasTypo {
 		subject.score -= typoPenalty

@@ -15,17 +15,19 @@ const (
 )
 
 // Resolve returns the place that query names, if it is certain enough to route from. It reports
-// false for an unfinished name, and for a name that equally notable places share.
+// false for an unfinished name, a name that equally notable places share, and an administrative
+// district, whose centre may be a hill or the sea.
 func (i *Index) Resolve(query string) (Place, bool) {
-	matches, rewritten := i.rankMatches(query)
-	if len(matches) == 0 || rewritten.isLossy {
+	result := i.findBestAttempt(query)
+	if len(result.matches) == 0 || result.isLossy {
 		return Place{}, false
 	}
-	best := matches[0]
+	best := result.matches[0]
 	isDoubtful := best.isPartial ||
-		(best.hasTypo && !i.isEvidentTypo(rewritten.words)) ||
-		isObscureWord(best, rewritten.words) ||
-		slices.ContainsFunc(matches[1:], best.hasRival)
+		best.record.category == categoryBoundary ||
+		(best.hasTypo && !i.isEvidentTypo(result.words)) ||
+		isObscureWord(best, result.words) ||
+		slices.ContainsFunc(result.matches[1:], best.hasRival)
 	if isDoubtful {
 		return Place{}, false
 	}
@@ -36,7 +38,7 @@ func (i *Index) Resolve(query string) (Place, bool) {
 // "London" or "Home", and it is rarely what the user means.
 func isObscureWord(best match, words []string) bool {
 	isOneWord := len(words) == 1 || measureKey(joinKey(words)) < minTypoKeyLength
-	return isOneWord && best.record.importance < categoryVillage.importance
+	return isOneWord && best.record.importance < categoryBuilding.importance+notabilityBonus
 }
 
 // isEvidentTypo reports whether words has one that no name contains. Otherwise they may name a

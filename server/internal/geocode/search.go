@@ -2,13 +2,14 @@ package geocode
 
 import (
 	"slices"
+
+	"ascent/internal/extract"
 )
 
 // Search returns up to limit suggestions for query, best first. The query may be unfinished.
 func (i *Index) Search(query string, limit int) []Place {
 	places := []Place{}
-	matches, _ := i.rankMatches(query)
-	for _, found := range matches {
+	for _, found := range i.findBestAttempt(query).matches {
 		if len(places) >= limit {
 			break
 		}
@@ -19,48 +20,56 @@ func (i *Index) Search(query string, limit int) []Place {
 	return places
 }
 
-// rankMatches returns the matches of the first rewrite of query that matches a whole name or,
-// failing that, of the first that matches anything. It also returns that rewrite.
-func (i *Index) rankMatches(query string) (ranking, rewrite) {
-	var partialMatches ranking
-	var partialRewrite rewrite
-	for _, rewritten := range listRewrites(query) {
-		if rewritten.isLossy && len(partialMatches) > 0 {
-			break
-		}
-		matches := i.rankPhrase(rewritten.phrase)
-		if matches.hasWholeName() {
-			return matches, rewritten
-		}
-		if len(partialMatches) == 0 {
-			partialMatches, partialRewrite = matches, rewritten
-		}
-	}
-	return partialMatches, partialRewrite
+// attempt is the search for one rewrite of a query.
+type attempt struct {
+	rewrite
+	readings []reading
+	matches  ranking
 }
 
-// rankPhrase tries text as one name, then as a name with qualifiers, then as either misspelt.
-func (i *Index) rankPhrase(text phrase) ranking {
-	unsplit := []reading{{subject: text}}
-	matches := collectMatches(nil, unsplit, i.matchName)
-	if matches.hasWholeName() {
-		return matches
+// findBestAttempt returns the first rewrite of query that matches a whole name as spelt; failing
+// that, the first that does so with a correction; failing that, the first that matches at all.
+func (i *Index) findBestAttempt(query string) attempt {
+	var attempts []attempt
+	for _, rewritten := range listRewrites(query) {
+		current := i.attemptAsSpelt(rewritten)
+		if current.matches.hasWholeName() && !current.matches[0].hasTypo && !current.isLossy {
+			return current
+		}
+		attempts = append(attempts, current)
 	}
-	qualified := i.listQualifiedReadings(text)
-	matches = collectMatches(matches, qualified, i.matchName)
-	if matches.hasWholeName() && !matches[0].hasTypo {
-		return matches
+	var fallback attempt
+	for _, current := range attempts {
+		if current.isLossy && len(fallback.matches) > 0 {
+			break
+		}
+		current.matches = collectMatches(current.matches, current.readings, i.matchApproximateName)
+		if current.matches.hasWholeName() {
+			return current
+		}
+		if len(fallback.matches) == 0 {
+			fallback = current
+		}
 	}
-	return collectMatches(matches, slices.Concat(unsplit, qualified), i.matchMisspeltName)
+	return fallback
+}
+
+// attemptAsSpelt tries rewritten as one name and, unless it is one, as a name with qualifiers.
+func (i *Index) attemptAsSpelt(rewritten rewrite) attempt {
+	readings := []reading{{subject: rewritten.phrase}}
+	matches := collectMatches(nil, readings, i.matchName)
+	if !matches.hasWholeName() {
+		readings = append(readings, i.listQualifiedReadings(rewritten.phrase)...)
+		matches = collectMatches(matches, readings[1:], i.matchName)
+	}
+	return attempt{rewritten, readings, matches}
 }
 
 // collectMatches adds to matches what matchNames finds for each of readings.
 func collectMatches(matches ranking, readings []reading, matchNames matcher) ranking {
 	for _, reading := range readings {
 		matchNameOrAddress(matchNames, reading.subject, func(subject match) {
-			if len(reading.qualifiers) > 0 {
-				subject.score -= qualifiedPenalty
-			}
+			subject.score -= reading.penalty
 			if !matches.admits(subject.score) || (reading.namesArea && subject.getScale() < scaleDistrict) {
 				return
 			}
@@ -77,7 +86,7 @@ func (i *Index) describeMatch(found match) Place {
 	if found.houseNumber != "" {
 		name = nameAddress(found.houseNumber, name)
 	}
-	return Place{Name: fillEnglish(name), District: i.findDistrict(found), Lat: found.centre.Lat, Lng: found.centre.Lng}
+	return Place{Name: extract.FillEnglish(name), District: i.findDistrict(found), Lat: found.centre.Lat, Lng: found.centre.Lng}
 }
 
 // hasSameLabel reports whether a user could not tell p from other in a list.

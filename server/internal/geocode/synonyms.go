@@ -1,6 +1,7 @@
 package geocode
 
 import (
+	"regexp"
 	"strings"
 
 	"github.com/paulmach/osm"
@@ -8,8 +9,11 @@ import (
 	"ascent/internal/localized"
 )
 
-// minShortFormLength keeps "Hong Kong Park" from answering to "Park".
-const minShortFormLength = 6
+const (
+	// minShortFormLength keeps "Hong Kong Park" from answering to "Park".
+	minShortFormLength = 6
+	minInitialCount    = 4
+)
 
 var (
 	optionalPrefixes = []string{"Hong Kong ", "香港"}
@@ -22,39 +26,79 @@ var typeWords = map[osm.Tag][]string{
 	{Key: "shop", Value: "mall"}:     {"Mall", "Shopping Centre", "Shopping Mall", "商場"},
 }
 
-// listSynonyms returns the forms of name that people type but mappers do not record.
-func listSynonyms(name localized.Text, tags osm.Tags) []string {
-	var synonyms []string
+// roadSectionPattern matches "Castle Peak Road - Tsuen Wan" and "青山公路－荃灣段".
+var roadSectionPattern = regexp.MustCompile(`^(.+(?:Road|路|道)) ?(?:[-–－—] ?\S.*|[(（].+[)）])$`)
+
+// listSynonyms returns the forms of a feature's name that people type but mappers do not record.
+func listSynonyms(described feature, tags osm.Tags) []string {
+	name := localized.Text{En: strings.TrimPrefix(described.name.En, "The "), Zh: described.name.Zh}
+	switch {
+	case described.category == categoryStop:
+		return nil
+	case described.category.isChained:
+		return listRoadNames(name)
+	}
+	synonyms := []string{name.En}
 	for _, form := range listLanguages(name) {
-		for _, shortForm := range listShortForms(strings.TrimPrefix(form, "The ")) {
-			synonyms = append(synonyms, shortForm)
+		synonyms = append(synonyms, appendTypeWords(form, tags)...)
+		for _, shortForm := range listShortForms(form) {
 			synonyms = append(synonyms, appendTypeWords(shortForm, tags)...)
+			if measureKey(shortForm) >= minShortFormLength {
+				synonyms = append(synonyms, shortForm)
+			}
 		}
+	}
+	if subject, owner, found := strings.Cut(name.En, " of "); found {
+		synonyms = append(synonyms, owner+" "+subject)
 	}
 	if tags.Find("aeroway") == "aerodrome" {
 		synonyms = append(synonyms, strings.Replace(name.En, " International", "", 1), strings.Replace(name.Zh, "國際", "", 1))
 	}
-	if subject, owner, found := strings.Cut(strings.TrimPrefix(name.En, "The "), " of "); found {
-		synonyms = append(synonyms, owner+" "+subject)
+	if initials := joinInitials(name.En); len(initials) >= minInitialCount && described.category == categoryLandmark && isNotable(tags) {
+		synonyms = append(synonyms, initials)
 	}
 	return synonyms
 }
 
-// listShortForms returns name, followed by name without each of its optional parts.
-func listShortForms(name string) []string {
-	forms := []string{name}
-	addForm := func(form string, isShorter bool) {
-		if isShorter && measureKey(form) >= minShortFormLength {
-			forms = append(forms, strings.TrimSuffix(form, ","))
+// listRoadNames returns the name of the whole road, if section names one section of a road.
+func listRoadNames(section localized.Text) []string {
+	var names []string
+	for _, form := range listLanguages(section) {
+		if !strings.ContainsAny(form, "-–－—(（") {
+			continue
+		}
+		if parts := roadSectionPattern.FindStringSubmatch(form); parts != nil {
+			names = append(names, parts[1])
 		}
 	}
+	return names
+}
+
+// listShortForms returns name without each of the optional parts that it has.
+func listShortForms(name string) []string {
+	var forms []string
 	for _, prefix := range optionalPrefixes {
-		addForm(strings.CutPrefix(name, prefix))
+		if form, found := strings.CutPrefix(name, prefix); found {
+			forms = append(forms, form)
+		}
 	}
 	for _, suffix := range optionalSuffixes {
-		addForm(strings.CutSuffix(name, suffix))
+		if form, found := strings.CutSuffix(name, suffix); found {
+			forms = append(forms, form)
+		}
 	}
 	return forms
+}
+
+// joinInitials returns the first letters of the capitalised words of name, such as "CUHK".
+func joinInitials(name string) string {
+	var initials []byte
+	for word := range strings.FieldsSeq(name) {
+		if word[0] >= 'A' && word[0] <= 'Z' {
+			initials = append(initials, word[0])
+		}
+	}
+	return string(initials)
 }
 
 // appendTypeWords returns name with each type word of its language, unless it ends in one.

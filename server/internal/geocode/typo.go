@@ -2,7 +2,6 @@ package geocode
 
 import (
 	"iter"
-	"unicode"
 	"unicode/utf8"
 )
 
@@ -30,7 +29,11 @@ type correction struct {
 
 // findCorrections returns each way to reach a prefix in t by deleting, inserting, replacing or
 // swapping one character of key. Digits are never edited: "Block 1" is no misspelling of "Block 2".
+// A missing or wrong first Chinese character is left to findFirstHanCorrections.
 func (t keyTable) findCorrections(key string) []correction {
+	if measureKey(key) < minTypoKeyLength {
+		return nil
+	}
 	var corrections []correction
 	tryEdit := func(subtree keyTable, offset int, rest string) {
 		if entries := subtree.narrow(offset, rest); len(entries) > 0 {
@@ -38,43 +41,62 @@ func (t keyTable) findCorrections(key string) []correction {
 		}
 	}
 	subtree := t
-	for offset, typed := range key {
-		typedText, rest := cutFirstCharacter(key[offset:])
-		if !unicode.IsDigit(typed) {
+	for offset := range key {
+		typed, rest := cutFirstCharacter(key[offset:])
+		if isLetter(typed) {
 			tryEdit(subtree, offset, rest)
 			if next, afterNext := cutFirstCharacter(rest); next != "" && isLetter(next) {
-				tryEdit(subtree, offset, next+typedText+afterNext)
+				tryEdit(subtree, offset, next+typed+afterNext)
 			}
 		}
-		for character, branch := range subtree.listBranches(offset, isHan(typed)) {
+		for character, branch := range subtree.listBranches(offset, offset > 0 && containsHan(key)) {
 			tryEdit(branch, offset+len(character), key[offset:])
-			if !unicode.IsDigit(typed) {
+			if isLetter(typed) {
 				tryEdit(branch, offset+len(character), rest)
 			}
 		}
-		subtree = subtree.narrow(offset, typedText)
+		subtree = subtree.narrow(offset, typed)
 	}
 	return corrections
 }
 
-// listBranches yields each letter, or each Chinese character, that occurs at byte offset, with
-// the entries that have it there.
-func (t keyTable) listBranches(offset int, isChinese bool) iter.Seq2[string, keyTable] {
+// dropFirstHanCharacters returns the entries that start with a Chinese character, without it.
+func (t keyTable) dropFirstHanCharacters() []keyEntry {
+	var entries []keyEntry
+	for _, entry := range t {
+		if first, rest := cutFirstCharacter(entry.key); containsHan(first) {
+			entry.key = rest
+			entries = append(entries, entry)
+		}
+	}
+	return entries
+}
+
+// findFirstHanCorrections looks in a table made by dropFirstHanCharacters for key, which then
+// lacks its first character, and for the rest of key, whose first character is then wrong.
+func (t keyTable) findFirstHanCorrections(key string) []correction {
+	first, rest := cutFirstCharacter(key)
+	if !containsHan(first) || measureKey(key) < minTypoKeyLength {
+		return nil
+	}
+	return []correction{{len(key), t.narrow(0, key)}, {len(rest), t.narrow(0, rest)}}
+}
+
+// listBranches yields each letter that occurs at byte offset, with the entries that have it
+// there. Unless includesHan is true, it stops after the ASCII letters.
+func (t keyTable) listBranches(offset int, includesHan bool) iter.Seq2[string, keyTable] {
 	return func(yield func(string, keyTable) bool) {
-		for len(t) > 0 {
-			character, _ := cutFirstCharacter(t[0].key[offset:])
-			if character == "" {
-				t = t[1:]
-				continue
-			}
-			if !isChinese && len(character) > 1 {
+		rest := t[len(t.keepComplete(offset)):]
+		for len(rest) > 0 {
+			character, _ := cutFirstCharacter(rest[0].key[offset:])
+			if !includesHan && len(character) > 1 {
 				return
 			}
-			branch := t[:t.countPrefixed(offset, character)]
+			branch := rest[:rest.countPrefixed(offset, character)]
 			if isLetter(character) && !yield(character, branch) {
 				return
 			}
-			t = t[len(branch):]
+			rest = rest[len(branch):]
 		}
 	}
 }
