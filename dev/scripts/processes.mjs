@@ -1,8 +1,10 @@
-import { execFile } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 
 const execFileAsync = promisify(execFile);
+const startedProcesses = new Set();
 
 /** Runs a command to its end, with `input` on standard input. A failure's message includes its output. */
 export async function runCommand(command, args, { cwd, env, input } = {}) {
@@ -16,11 +18,28 @@ export async function runCommand(command, args, { cwd, env, input } = {}) {
   }
 }
 
-export const isRunning = (child) => child.exitCode === null && child.signalCode === null;
+/** Starts a long-running command. `onLine` receives each line of its output. */
+export function startProcess(command, args, { cwd, env, onLine }) {
+  const child = spawn(command, args, { cwd, env, stdio: ['ignore', 'pipe', 'pipe'] });
+  for (const input of [child.stdout, child.stderr]) {
+    createInterface({ input }).on('line', onLine);
+  }
+  const exit = once(child, 'close');
+  const startedProcess = {
+    exit,
+    isRunning: () => child.exitCode === null && child.signalCode === null,
+    async stop() {
+      child.kill('SIGTERM');
+      await exit;
+    },
+  };
+  startedProcesses.add(startedProcess);
+  return startedProcess;
+}
 
-export async function stopProcess(child) {
-  if (isRunning(child)) {
-    child.kill('SIGTERM');
-    await once(child, 'exit');
+/** Stops everything that startProcess started, including what starts during the call. */
+export async function stopAllProcesses() {
+  for (const startedProcess of startedProcesses) {
+    await startedProcess.stop();
   }
 }

@@ -1,9 +1,9 @@
-import { spawn } from 'node:child_process';
 import pWaitFor from 'p-wait-for';
-import { isRunning, stopProcess } from './processes.mjs';
+import { startProcess } from './processes.mjs';
 import { SetupError } from './SetupError.mjs';
 
 const HEALTH_POLL_INTERVAL_MS = 50;
+const LISTENING_LOG_PATTERN = /"msg":"listening".*"address":"[^"]*:(\d+)"/;
 
 async function isHealthy(url) {
   const response = await fetch(`${url}/health`).catch(() => null);
@@ -11,20 +11,22 @@ async function isHealthy(url) {
   return response?.ok ?? false;
 }
 
-/** Runs `ascent serve` and resolves once /health answers 200. `onLog` receives its output. */
-export async function startServer({ binary, host = '127.0.0.1', port, env, onLog }) {
-  const url = `http://127.0.0.1:${port}`;
-  const child = spawn(binary, ['serve'], {
-    env: { ...env, LISTEN_ADDRESS: `${host}:${port}` },
-    stdio: ['ignore', 'pipe', 'pipe'],
+/** Runs `ascent serve` with exactly the variables in `env`, and resolves once /health answers 200. */
+export async function startServer({ binary, env, onLine }) {
+  let url = null;
+  const server = startProcess(binary, ['serve'], {
+    env,
+    onLine(line) {
+      const port = line.match(LISTENING_LOG_PATTERN)?.[1];
+      url = port ? `http://127.0.0.1:${port}` : url;
+      onLine(line);
+    },
   });
-  child.stdout.on('data', onLog);
-  child.stderr.on('data', onLog);
-  await pWaitFor(async () => !isRunning(child) || (await isHealthy(url)), {
-    interval: HEALTH_POLL_INTERVAL_MS,
-  });
-  if (!isRunning(child)) {
+  const hasFinishedStarting = async () => !server.isRunning() || (url !== null && (await isHealthy(url)));
+  await pWaitFor(hasFinishedStarting, { interval: HEALTH_POLL_INTERVAL_MS });
+  if (!server.isRunning()) {
+    await server.exit;
     throw new SetupError('The server stopped while starting. Its log gives the cause.');
   }
-  return { url, child, stop: () => stopProcess(child) };
+  return { ...server, url };
 }

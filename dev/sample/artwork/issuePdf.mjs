@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import PDFDocument from 'pdfkit';
+import { PDFDocument } from 'pdfkit';
 import { drawCover } from './cover.mjs';
 import { FONT_FILES } from './fonts.mjs';
 import { rasterise } from './rasterise.mjs';

@@ -1,0 +1,43 @@
+import pWaitFor from 'p-wait-for';
+import { DEV_DIRECTORY, EXPO_CLI, ROOT_DIRECTORY } from './paths.mjs';
+import { runCommand, startProcess } from './processes.mjs';
+
+const READY_LOG_PATTERN = /Waiting on http/;
+
+async function startExpo(name, projectDirectory, args, env) {
+  let isReady = false;
+  const expo = startProcess(process.execPath, [EXPO_CLI, 'start', ...args], {
+    cwd: projectDirectory,
+    env: { ...process.env, ...env },
+    onLine(line) {
+      isReady ||= READY_LOG_PATTERN.test(line);
+      console.log(`[${name}] ${line}`);
+    },
+  });
+  await pWaitFor(() => isReady || !expo.isRunning());
+  return expo;
+}
+
+/** Serves the production entry, with the real native modules, to a development build. */
+export function startPhoneBundler({ host, ports, serverUrl }) {
+  return startExpo('phone', ROOT_DIRECTORY, ['--dev-client', '--port', ports.phone], {
+    REACT_NATIVE_PACKAGER_HOSTNAME: host,
+    EXPO_PUBLIC_API_URL: serverUrl,
+  });
+}
+
+/** Serves the development entry, with its stand-ins, to a browser. */
+export function startPreviewBundler({ ports }) {
+  return startExpo('preview', DEV_DIRECTORY, ['--web', '--localhost', '--port', ports.preview], {
+    BROWSER: 'none',
+    EXPO_PUBLIC_API_URL: `http://localhost:${ports.server}`,
+  });
+}
+
+/** Runs `expo export` for the project in `projectDirectory`. */
+export function exportBundles(projectDirectory, outputDirectory, args, env) {
+  return runCommand(process.execPath, [EXPO_CLI, 'export', '--output-dir', outputDirectory, ...args], {
+    cwd: projectDirectory,
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+  });
+}
