@@ -1,4 +1,4 @@
-import { mkdtemp } from 'node:fs/promises';
+import { appendFile, mkdtemp } from 'node:fs/promises';
 import path from 'node:path';
 import { test as baseTest, expect } from '@playwright/test';
 
@@ -11,7 +11,7 @@ import { RUN_DIRECTORY, readRunSettings } from './run';
 export { TEST_ADMIN } from '../../../dev/scripts/testAdmin.mjs';
 export { expect };
 
-/** A fixture that runs a server on the test's installation, and attaches its log to a failed test. */
+/** A fixture that runs a server on the test's installation, and saves its log if the test fails. */
 async function provideServer({ installation, mail, serverEnv }, provide, testInfo) {
   const { previewUrl, dataFiles, adminToken } = readRunSettings();
   const env = { ALLOWED_ORIGINS: previewUrl, ...dataFiles, ...mail.env, ...serverEnv };
@@ -20,7 +20,7 @@ async function provideServer({ installation, mail, serverEnv }, provide, testInf
     provide({ url, stop, editor: createEditorClient(url, adminToken) }),
   );
   if (testInfo.status !== testInfo.expectedStatus) {
-    await testInfo.attach('server log', { body: logLines.toReversed().join('\n') });
+    await appendFile(testInfo.outputPath('server.log'), `${logLines.join('\n')}\n`);
   }
 }
 

@@ -1,5 +1,6 @@
 // The themes, languages, phone and text size to capture, as the SCREENSHOT_* variables select them.
 import path from 'node:path';
+import { env } from 'node:process';
 
 import { ROOT_DIRECTORY } from '../../../dev/scripts/paths.mjs';
 import { SetupError } from '../../../dev/scripts/SetupError.mjs';
@@ -14,7 +15,7 @@ const PHONES_BY_WIDTH = {
 
 /** Returns the variable's value as a list of one, or `defaults` when it is unset. */
 function readChoices(name, choices, defaults = choices) {
-  const { [name]: value } = process.env;
+  const value = env[name];
   if (value && !choices.includes(value)) {
     throw new SetupError(`${name} is "${value}". Expected one of: ${choices.join(', ')}.`);
   }
