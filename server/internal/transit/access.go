@@ -1,9 +1,11 @@
 package transit
 
 import (
+	"errors"
 	"math"
 
 	"ascent/internal/geo"
+	"ascent/internal/routing"
 )
 
 const (
@@ -14,7 +16,7 @@ const (
 	majorNearbyMeters = 1000
 
 	// usualWalkMeters is the longest walk to a stop, unless only a walk of up to maxWalkMeters will do.
-	usualWalkMeters = 1200
+	usualWalkMeters = 1500
 	maxWalkMeters   = 3000
 
 	// minMetersPerDegree is less than the length of a degree of latitude anywhere.
@@ -55,6 +57,9 @@ func (q *query) findEndWalks(end, otherEnd geo.Point, limitMeters float64) (endW
 
 func (q *query) findFootpaths(end geo.Point, limitMeters float64) ([]footpath, error) {
 	reaches, err := q.footpaths.index.FindReachable(end, limitMeters, q.StepFree)
+	if errors.Is(err, routing.ErrNoStepFreeRoute) {
+		return nil, nil
+	}
 	if err != nil {
 		return nil, err
 	}

@@ -54,9 +54,8 @@ func (q *query) findSimilarRide(stage stage, board visit) (ride, bool) {
 		call := pattern.calls[position]
 		excessSeconds := call.arrival - boardCall.departure - mainSeconds
 		if call.dropOff && max(excessSeconds, -excessSeconds) <= tolerance && q.isSameStop(mainStop, call.stop) {
-			earliest := int(stage.readyTime - boardCall.departure)
-			start, _, found := pattern.findStart(q.serviceDays, earliest, earliest+maxWaitSeconds)
-			return ride{pattern: board.pattern, board: board.position, alight: position, start: int32(start)}, found
+			start, found := q.findBoardableStart(pattern, &boardCall, stage.readyTime)
+			return ride{pattern: board.pattern, board: board.position, alight: position, start: start}, found
 		}
 	}
 	return ride{}, false

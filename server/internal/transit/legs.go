@@ -108,6 +108,15 @@ func (q *query) buildRideLeg(stage stage, waitStart int32) Leg {
 	return leg
 }
 
+func (q *query) traceRide(ride ride) []geo.Point {
+	pattern := q.getPattern(ride)
+	stops := make([]geo.Point, len(pattern.calls))
+	for position, call := range pattern.calls {
+		stops[position] = q.timetable.stops[call.stop].point
+	}
+	return pattern.shape.trace(stops, ride.board, ride.alight)
+}
+
 func (q *query) newLeg(from, to Place, departure, seconds int32, points []geo.Point) Leg {
 	var meters float64
 	for index := 1; index < len(points); index++ {

@@ -17,8 +17,8 @@ var (
 	operatorPattern    = regexp.MustCompile(`^\s*\[[A-Za-z+]+\]`)
 	wordPattern        = regexp.MustCompile(`[A-Z0-9']+`)
 
-	acronyms       = []string{"BBI", "HK", "HKCEC", "HZMB", "ICC", "IFC", "II", "III", "IV", "KMB", "LRT", "MTR", "PTI", "YMCA", "YWCA"}
-	lowercaseWords = []string{"AND", "NEAR", "OF", "OPPOSITE", "OUTSIDE", "VIA"}
+	acronyms       = strings.Fields("BBI CUHK GMB HK HKCEC HKU HKUST HSBC HZMB ICC IFC II III IV KMB LRT MTR PTI YMCA YWCA")
+	lowercaseWords = strings.Fields("AND NEAR OF OPPOSITE OUTSIDE VIA")
 )
 
 // cleanName removes feed markup from name and converts uppercase English to title case.

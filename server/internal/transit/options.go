@@ -27,7 +27,7 @@ func (q *query) findOptions(walkMeters float64) ([]journey, error) {
 	}
 	egress, err := q.findEndWalks(q.To, q.From, walkMeters)
 	if err != nil {
-		return nil, routing.ErrDestinationTooFar
+		return nil, routing.ErrDestinationTooFar // The search for the last walk starts at the destination.
 	}
 	labels, _ := q.labelPool.Get().(*labelSet)
 	defer q.labelPool.Put(labels)

@@ -5,7 +5,6 @@ import (
 	"encoding/binary"
 	"slices"
 
-	"ascent/internal/geo"
 	"ascent/internal/gtfs"
 	"ascent/internal/localized"
 )
@@ -17,7 +16,7 @@ type pattern struct {
 	headsign     localized.Text
 	inaccessible bool
 	calls        []call
-	shape        []geo.FixedPoint
+	shape        *patternShape
 	// windows is sorted by first.
 	windows   []window
 	lastStart int
@@ -58,7 +57,7 @@ func buildPatterns(feed *gtfs.Feed, stops []stop) []pattern {
 				headsign:     chooseHeadsign(trip.Headsign, feed.Routes[trip.Route], stops[calls[len(calls)-1].stop].name),
 				inaccessible: trip.Inaccessible,
 				calls:        slices.Clone(calls),
-				shape:        trip.Shape,
+				shape:        &patternShape{vertices: trip.Shape},
 			})
 		}
 		patterns[index].addTrip(trip)

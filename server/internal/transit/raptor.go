@@ -7,8 +7,6 @@ import (
 )
 
 const (
-	// maxWaitSeconds is the longest wait at a stop.
-	maxWaitSeconds = 60 * 60
 	// transferMarginSeconds is the least wait after the walk of a transfer.
 	transferMarginSeconds = 2 * 60
 	// transferPenaltySeconds is how much time a transfer must save to be worth making.
@@ -132,10 +130,9 @@ func (r *raptor) scanPattern(patternIndex int32) {
 		if !call.pickup || ready.cost == unreached || ready.cost-call.departure >= startCost {
 			continue
 		}
-		earliest := int(ready.time - call.departure)
-		start, _, found := pattern.findStart(r.serviceDays, earliest, earliest+maxWaitSeconds)
-		if cost := int32(start) + ready.cost - ready.time; found && cost < startCost {
-			startCost, current.start, current.board = cost, int32(start), position
+		start, found := r.findBoardableStart(pattern, call, ready.time)
+		if cost := start + ready.cost - ready.time; found && cost < startCost {
+			startCost, current.start, current.board = cost, start, position
 		}
 	}
 }

@@ -2,6 +2,7 @@ package transit
 
 import (
 	"math"
+	"sync"
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/planar"
@@ -12,27 +13,31 @@ import (
 // maxShapeOffsetDegrees, about 300 m, is the farthest that a stop may be from a shape that is trusted.
 const maxShapeOffsetDegrees = 0.003
 
-// traceRide returns the path of ride: along its shape if it has one that passes its stops, else through its stops.
-func (q *query) traceRide(ride ride) []geo.Point {
-	pattern := q.getPattern(ride)
-	stopPoints := make([]geo.Point, len(pattern.calls))
-	for position, call := range pattern.calls {
-		stopPoints[position] = q.timetable.stops[call.stop].point
+// patternShape is the path of a pattern on the map.
+type patternShape struct {
+	// vertices is empty if the feed has no shape for the pattern.
+	vertices []geo.FixedPoint
+	// matchOnce sets stopSegments at the first ride on the pattern: most patterns are never offered.
+	matchOnce    sync.Once
+	stopSegments []int
+}
+
+// trace returns the path from stops[board] to stops[alight]: along the shape if it passes both, else
+// through the stops. stops holds every stop of the pattern.
+func (s *patternShape) trace(stops []geo.Point, board, alight int32) []geo.Point {
+	if len(s.vertices) < 2 {
+		return stops[board : alight+1]
 	}
-	board, alight := stopPoints[ride.board], stopPoints[ride.alight]
-	if len(pattern.shape) < 2 {
-		return stopPoints[ride.board : ride.alight+1]
+	s.matchOnce.Do(func() { s.stopSegments = matchStops(s.vertices, stops) })
+	first, last := s.stopSegments[board], s.stopSegments[alight]
+	if max(getOffset(s.vertices, first, stops[board]), getOffset(s.vertices, last, stops[alight])) > maxShapeOffsetDegrees {
+		return stops[board : alight+1]
 	}
-	segments := matchStops(pattern.shape, stopPoints)
-	first, last := segments[ride.board], segments[ride.alight]
-	if max(getOffset(pattern.shape, first, board), getOffset(pattern.shape, last, alight)) > maxShapeOffsetDegrees {
-		return stopPoints[ride.board : ride.alight+1]
-	}
-	points := []geo.Point{board}
-	for _, vertex := range pattern.shape[first+1 : last+1] {
+	points := []geo.Point{stops[board]}
+	for _, vertex := range s.vertices[first+1 : last+1] {
 		points = append(points, vertex.Point())
 	}
-	return append(points, alight)
+	return append(points, stops[alight])
 }
 
 // matchStops returns the segment of shape for each stop. The segments never go backwards and have the least

@@ -81,7 +81,7 @@ func (n *footpathNetwork) findTransferReaches(stops []stop, stepFree bool) [][]r
 				if slices.ContainsFunc(origin.links, func(link link) bool { return stops[link.stop].isMajor }) {
 					limitMeters = maxMajorTransferMeters
 				}
-				// The only error is routing.ErrStartTooFar: a stop away from every street has no transfers.
+				// An error means that no usable street is near the stop, which then has no transfers.
 				reaches[index], _ = n.index.FindReachable(origin.point, limitMeters, stepFree)
 			}
 		})

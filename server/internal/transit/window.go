@@ -6,6 +6,13 @@ import (
 	"ascent/internal/gtfs"
 )
 
+const (
+	// maxWaitSeconds is the longest wait at a stop.
+	maxWaitSeconds = 60 * 60
+	// maxBoardingSeconds is the latest time to board, so that a night trip does not end on the first morning train.
+	maxBoardingSeconds = 2 * 60 * 60
+)
+
 // window is a series of trip starts: first, first+headway, and so on up to last.
 // A fixed trip is a window with first equal to last.
 type window struct {
@@ -25,6 +32,13 @@ func (p *pattern) addTrip(trip gtfs.Trip) {
 		p.windows = append(p.windows, window{service: int32(trip.Service), first: first, last: last, headway: headway})
 		p.lastStart = max(p.lastStart, int(last))
 	}
+}
+
+// findBoardableStart returns the start of the first trip of pattern that a rider at board from readyTime can take.
+func (q *query) findBoardableStart(pattern *pattern, board *call, readyTime int32) (int32, bool) {
+	latest := min(readyTime+maxWaitSeconds, maxBoardingSeconds)
+	start, _, found := pattern.findStart(q.serviceDays, int(readyTime-board.departure), int(latest-board.departure))
+	return int32(start), found
 }
 
 // findStart returns the first trip start from earliest to latest on any of days, and the headway of its
