@@ -658,7 +658,7 @@ components:
         - `password_too_long` (400) The new password has more than 72 bytes.
         - `wrong_password` (400) currentPassword is wrong.
         - `invalid_code` (400) The reset or invitation code is wrong, used or expired.
-        - `damaged_file` (400) The image cannot be decoded, or the PDF is truncated.
+        - `damaged_file` (400) The image cannot be decoded.
         - `invalid_credentials` (401) The e-mail address or the password is wrong.
         - `unauthorized` (401) The token is missing, invalid, expired or revoked.
         - `forbidden` (403) The call needs the admin role, or the origin is not allowed.

@@ -1,0 +1,26 @@
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+
+	"ascent/internal/app"
+	"ascent/internal/config"
+)
+
+func serve(ctx context.Context) error {
+	settings, err := config.Load(os.Environ())
+	if err != nil {
+		return err
+	}
+	listener, err := net.Listen("tcp", settings.ListenAddress)
+	if err != nil {
+		return fmt.Errorf("listen on LISTEN_ADDRESS: %w", err)
+	}
+	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
+	logger.Info("listening", "address", listener.Addr().String())
+	return app.Serve(ctx, listener, app.NewOptions(settings, logger), func(*app.App) { logger.Info("ready") })
+}

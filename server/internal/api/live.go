@@ -1,0 +1,42 @@
+package api
+
+import (
+	"net/http"
+	"net/url"
+	"slices"
+	"strings"
+
+	"github.com/gin-gonic/gin"
+	"github.com/gorilla/websocket"
+
+	"ascent/internal/apperror"
+)
+
+// liveBufferBytes is set so that a client does not keep the HTTP server's larger buffers.
+const liveBufferBytes = 256
+
+func (h *handlers) watchChanges(c *gin.Context) {
+	upgrader := websocket.Upgrader{
+		ReadBufferSize:  liveBufferBytes,
+		WriteBufferSize: liveBufferBytes,
+		CheckOrigin:     h.isOriginAllowed,
+		Error: func(_ http.ResponseWriter, _ *http.Request, status int, reason error) {
+			if status == http.StatusForbidden {
+				writeError(c, errOriginForbidden)
+				return
+			}
+			writeError(c, apperror.New(http.StatusBadRequest, "malformed_request", "%v", reason))
+		},
+	}
+	h.Hub.Serve(func() (*websocket.Conn, error) { return upgrader.Upgrade(c.Writer, c.Request, nil) })
+}
+
+// isOriginAllowed accepts the server's own host, which Android sends as the origin.
+func (h *handlers) isOriginAllowed(request *http.Request) bool {
+	origin := request.Header.Get("Origin")
+	if origin == "" || slices.Contains(h.AllowedOrigins, origin) {
+		return true
+	}
+	parsed, err := url.Parse(origin)
+	return err == nil && strings.EqualFold(parsed.Host, request.Host)
+}
