@@ -45,6 +45,7 @@ export default function Button({
 
 const useStyles = createThemedStyles((colors) => ({
   button: {
+    maxWidth: '100%',
     minHeight: sizes.button,
     paddingHorizontal: spacing.card,
     paddingVertical: spacing.small,

@@ -12,14 +12,23 @@ import Skeleton from './Skeleton';
 
 /**
  * A Screen of published content, with the offline bar, pull to refresh and a skeleton until the first fetch.
+ * `toolbar` stays above the scrolling area.
  * `renderList(refreshControl)` replaces the scroll view of `children` with a virtualised list.
  */
-export default function ContentScreen({ contentTypes, renderList, scrollRef, children, ...screenProps }) {
+export default function ContentScreen({
+  contentTypes,
+  toolbar,
+  renderList,
+  scrollRef,
+  children,
+  ...screenProps
+}) {
   const isLoading = useSelector((state) => selectIsContentLoading(state, contentTypes));
   const refreshControl = useRefreshControl(useContentRefresh());
   return (
     <Screen {...screenProps}>
       <OfflineBar contentTypes={contentTypes} style={styles.offlineBar} />
+      {toolbar}
       {renderList && !isLoading ? (
         renderList(refreshControl)
       ) : (

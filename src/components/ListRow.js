@@ -17,21 +17,21 @@ export default function ListRow({
   tone,
   leading,
   trailing,
-  hasChevron = true,
+  onPress,
+  hasChevron = Boolean(onPress),
   style,
   ...containerProps
 }) {
-  const isPressable = Boolean(containerProps.onPress);
-  const Container = isPressable ? Touchable : View;
+  const Container = onPress ? Touchable : View;
   return (
-    <Container style={[styles.row, style]} {...containerProps}>
+    <Container onPress={onPress} style={[styles.row, style]} {...containerProps}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.text}>
         <AppText variant="subtitle">{title}</AppText>
         {Boolean(subtitle) && <AppText variant="caption">{subtitle}</AppText>}
       </View>
       {trailing}
-      {isPressable && hasChevron && <Icon name="chevron-forward" size={18} color="onSurfaceSubtle" />}
+      {hasChevron && <Icon name="chevron-forward" size={18} color="onSurfaceSubtle" />}
     </Container>
   );
 }

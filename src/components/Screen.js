@@ -33,6 +33,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.gap,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.gap,
   },

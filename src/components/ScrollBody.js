@@ -1,4 +1,4 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { layout } from '../styles/layout';
 
@@ -8,8 +8,12 @@ export default function ScrollBody({ contentContainerStyle, ...scrollViewProps }
     <ScrollView
       keyboardShouldPersistTaps="handled"
       style={layout.fill}
-      contentContainerStyle={[layout.body, layout.column, contentContainerStyle]}
+      contentContainerStyle={[styles.content, layout.body, layout.column, contentContainerStyle]}
       {...scrollViewProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

@@ -4,6 +4,7 @@ export const DESTINATION_ICONS = {
   lobby_zone: 'layers-outline',
   parking: 'car-outline',
   facility: 'sparkles-outline',
+  route: 'footsteps-outline',
 };
 
 export const TRANSPORT_ICONS = {

@@ -2,12 +2,12 @@ import { createSelector } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 
-import { selectContentItems } from '../store/contentSlice';
+import { createItemSelectors } from '../store/contentSlice';
 import { selectIsForeground, selectIsOnline } from '../store/deviceSlice';
 import { useServices } from './useServices';
 
 const selectImagePaths = createSelector(
-  ['routes', 'restaurants', 'issues', 'building'].map((type) => (state) => selectContentItems(state, type)),
+  createItemSelectors(['routes', 'restaurants', 'issues', 'building']),
   (routes, restaurants, issues, buildings) => {
     const paths = [
       ...routes.flatMap((route) => route.steps.map((step) => step.imageUrl)),

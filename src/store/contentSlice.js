@@ -86,6 +86,11 @@ export function refreshStaleContent() {
 
 export const selectContentItems = (state, contentType) => state.content[contentType].items;
 
+/** Returns an input selector for the items of each of `contentTypes`, for createSelector. */
+export function createItemSelectors(contentTypes) {
+  return contentTypes.map((contentType) => (state) => selectContentItems(state, contentType));
+}
+
 /** The server's time of the last change to the type, as an ISO string; null before the first fetch. */
 export const selectContentUpdatedAt = (state, contentType) => state.content[contentType].updatedAt;
 

@@ -2,6 +2,7 @@ import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 
 import { CONTENT_TYPES } from '../config/contentSchemas';
+import { editorApi } from '../services/editor/editorApi';
 import { chooseLanguage } from '../utils/language';
 import { contentRequestsReducer, createContentCacheReducer, createContentCacheSchema } from './contentSlice';
 import { createDeviceState, deviceReducer } from './deviceSlice';
@@ -31,6 +32,7 @@ export function createAppStore(services) {
       contentRequests: contentRequestsReducer,
       device: deviceReducer,
       downloads: persistSlice(storage, 'downloads', downloadsReducer, downloadsSchema),
+      [editorApi.reducerPath]: editorApi.reducer,
       editorSession: editorSessionReducer,
       journey: persistSlice(storage, 'journey', journeyReducer, journeySchema),
       savedItems: persistSlice(storage, 'savedItems', savedItemsReducer, savedItemsSchema),
@@ -45,7 +47,7 @@ export function createAppStore(services) {
         thunk: { extraArgument: services },
         serializableCheck: false,
         immutableCheck: false,
-      }),
+      }).concat(editorApi.middleware),
   });
   return { store, persistor: persistStore(store) };
 }

@@ -48,3 +48,21 @@ export function formatLevelRange({ levelFrom, levelTo }, t) {
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+export function formatLevelsAndLiftBank({ levelFrom, levelTo, liftBank }, t) {
+  return joinDetails(
+    formatLevelRange({ levelFrom, levelTo }, t),
+    liftBank && t('routes.liftBank', { liftBank }),
+  );
+}
+
+export function formatRouteEntry(entry, { t, localize }) {
+  return entry.startLabel
+    ? t('routes.startsAt', { start: localize(entry.startLabel) })
+    : formatLevelsAndLiftBank(entry, t);
+}
+
+/** Names a result of findLevelGuide; empty for a level that nothing serves. */
+export function formatGuideName(guide, { t, localize }) {
+  return guide.kind === 'hotel' ? t('routes.finder.hotelLobby') : localize(guide.name);
+}

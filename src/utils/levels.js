@@ -16,14 +16,15 @@ export function containsLevel({ levelFrom, levelTo }, level) {
 }
 
 /**
- * Returns what serves `level` as `{kind, levelFrom, levelTo, name?, liftBank?, routeId?}`.
+ * Returns what serves `level` as `{kind, levelFrom, levelTo, name?, liftBank?, routeId?, params?}`,
+ * where `params` open it in Route detail.
  * `kind` is, in order of precedence, `zone`, `hotel` (no hotel zone exists yet), `destination` or `none`.
  */
 export function findLevelGuide(level, zones, destinations) {
   const zone = zones.find((candidate) => containsLevel(candidate, level));
   if (zone) {
     const { name, levelFrom, levelTo, liftBank, routeId } = zone;
-    return { kind: 'zone', name, levelFrom, levelTo, liftBank, routeId };
+    return { kind: 'zone', name, levelFrom, levelTo, liftBank, routeId, params: { zoneId: zone.id } };
   }
   if (containsLevel(HOTEL_LEVELS, level)) {
     return { kind: 'hotel', ...HOTEL_LEVELS };
@@ -32,7 +33,20 @@ export function findLevelGuide(level, zones, destinations) {
   const candidates = destinations.filter((candidate) => candidate.level === level);
   const destination = candidates.find((candidate) => candidate.routeId) ?? candidates[0];
   if (destination) {
-    return { kind: 'destination', name: destination.name, routeId: destination.routeId, ...singleLevel };
+    const { id, name, routeId } = destination;
+    return { kind: 'destination', name, routeId, params: { destinationId: id }, ...singleLevel };
   }
   return { kind: 'none', ...singleLevel };
+}
+
+/** Returns the Route detail params of the one route that serves a whole level range, or null. */
+export function findRangeRouteParams({ levelFrom, levelTo }, zones, destinations) {
+  const destination = destinations.find(
+    ({ level, routeId }) => routeId && level === levelFrom && level === levelTo,
+  );
+  if (destination) {
+    return { destinationId: destination.id };
+  }
+  const guide = findLevelGuide(levelFrom, zones, destinations);
+  return guide.routeId && containsLevel(guide, levelTo) ? guide.params : null;
 }

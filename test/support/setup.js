@@ -19,5 +19,10 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-// React Navigation's stack reads this deprecated export, which prints a warning in every test file.
-Object.defineProperty(require('react-native'), 'InteractionManager', { value: undefined });
+// The preset reports version 1000.0, for which React Navigation takes a deprecated path and warns.
+Object.defineProperty(require('react-native').Platform, 'constants', {
+  value: {
+    ...require('react-native').Platform.constants,
+    reactNativeVersion: { major: 0, minor: 86, patch: 3 },
+  },
+});

@@ -1,0 +1,117 @@
+import { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { HIGHEST_LEVEL } from '../../config/tower';
+import { useLocale } from '../../hooks/useLocale';
+import { sizes, spacing } from '../../styles/metrics';
+import { formatLevelRange } from '../../utils/formatters';
+import { findBandAt, getBandExtent } from '../../utils/towerGeometry';
+import AppText from '../AppText';
+import Card from '../Card';
+import TowerDrawing from '../TowerDrawing';
+
+const TOWER_WIDTH = 104;
+const CONNECTOR_WIDTH = 26;
+const MIN_HEIGHT = 440;
+const LABEL_LEFT = TOWER_WIDTH + CONNECTOR_WIDTH;
+
+const getMiddleLevel = ({ levelFrom, levelTo }) => (levelFrom + levelTo) / 2;
+
+/**
+ * The tower beside a label for each fact. Free height is shared out in proportion to the levels between
+ * labels, which keeps each near its band with no overlap at any text size.
+ */
+export default function TowerDiagram({ facts, selectedFact, onSelect }) {
+  const [height, setHeight] = useState(MIN_HEIGHT);
+  const [labelBottoms, setLabelBottoms] = useState({});
+  const sortedFacts = [...facts].sort((first, second) => getMiddleLevel(second) - getMiddleLevel(first));
+  const middleLevels = [HIGHEST_LEVEL, ...sortedFacts.map(getMiddleLevel)];
+
+  function handleTowerPress({ nativeEvent }) {
+    const fact = findBandAt(facts, nativeEvent.locationY, height, sizes.touchTarget);
+    if (fact) {
+      onSelect(fact);
+    }
+  }
+
+  function recordLabelBottom(id, { y, height: slotHeight }) {
+    setLabelBottoms((bottoms) => ({ ...bottoms, [id]: y + slotHeight }));
+  }
+
+  return (
+    <View style={styles.diagram} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <Connectors facts={facts} labelBottoms={labelBottoms} height={height} />
+      <Pressable aria-hidden tabIndex={-1} testID="tower" onPress={handleTowerPress} style={styles.tower}>
+        <TowerDrawing width={TOWER_WIDTH} height={height} bands={facts} />
+      </Pressable>
+      {sortedFacts.map((fact, index) => (
+        <View
+          key={fact.id}
+          style={[styles.labelSlot, { flexGrow: middleLevels[index] - middleLevels[index + 1] }]}
+          onLayout={({ nativeEvent }) => recordLabelBottom(fact.id, nativeEvent.layout)}
+        >
+          <FactLabel fact={fact} isSelected={fact === selectedFact} onPress={() => onSelect(fact)} />
+        </View>
+      ))}
+      <View style={{ flexGrow: middleLevels.at(-1) }} />
+    </View>
+  );
+}
+
+function Connectors({ facts, labelBottoms, height }) {
+  return (
+    <Svg width={LABEL_LEFT} height={height} style={styles.tower} aria-hidden>
+      {facts
+        .filter((fact) => labelBottoms[fact.id])
+        .map((fact) => {
+          const bandY = getBandExtent(fact, height).middle;
+          const labelY = labelBottoms[fact.id] - sizes.touchTarget / 2;
+          const path = `M ${TOWER_WIDTH / 2} ${bandY} H ${TOWER_WIDTH} L ${LABEL_LEFT} ${labelY}`;
+          return <Path key={fact.id} d={path} stroke={fact.colour} strokeWidth={1.5} fill="none" />;
+        })}
+    </Svg>
+  );
+}
+
+function FactLabel({ fact, isSelected, onPress }) {
+  const { t, localize } = useLocale();
+  const { levelFrom, levelTo } = fact;
+  return (
+    <Card
+      isHighlighted={isSelected}
+      aria-label={`${localize(fact.use)}, ${formatLevelRange(fact, t)}`}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.label}
+    >
+      <View style={styles.use}>
+        <View style={[styles.swatch, { backgroundColor: fact.colour }]} />
+        <AppText variant="strong" style={styles.useText}>
+          {localize(fact.use)}
+        </AppText>
+      </View>
+      <AppText variant="caption">{levelFrom === levelTo ? levelFrom : `${levelFrom}–${levelTo}`}</AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  diagram: { flexGrow: 1, minHeight: MIN_HEIGHT },
+  tower: { position: 'absolute', top: 0, left: 0, pointerEvents: 'box-only' },
+  labelSlot: { marginLeft: LABEL_LEFT, paddingTop: 6, justifyContent: 'flex-end' },
+  label: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.gap,
+    paddingVertical: 6,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.small,
+  },
+  use: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  useText: { flexShrink: 1 },
+  swatch: { width: 10, height: 10, borderRadius: 5 },
+});

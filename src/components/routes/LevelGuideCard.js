@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useLocale } from '../../hooks/useLocale';
+import { spacing } from '../../styles/metrics';
+import { formatGuideName, formatLevelsAndLiftBank } from '../../utils/formatters';
+import AppText from '../AppText';
+import Card from '../Card';
+import Divider from '../Divider';
+import ListRow from '../ListRow';
+import StepTimeline from './StepTimeline';
+
+/** What serves a level: `guide` is a result of findLevelGuide, and `route` is its route, if published. */
+export default function LevelGuideCard({ guide, route }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const name = formatGuideName(guide, locale);
+  const details = formatLevelsAndLiftBank(guide, t);
+  useAnnouncement(`${name}. ${details}`);
+  return (
+    <Card isHighlighted style={styles.card}>
+      <ListRow
+        icon={guide.kind === 'destination' ? 'flag-outline' : 'layers-outline'}
+        title={name}
+        subtitle={details}
+      />
+      <Divider />
+      {route ? (
+        <StepTimeline steps={route.steps} />
+      ) : (
+        <AppText variant="caption" style={styles.noRoute}>
+          {t('routes.finder.noRoute')}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.small, gap: 4 },
+  noRoute: { paddingVertical: spacing.small },
+});

@@ -1,0 +1,15 @@
+export default {
+  title: 'Saved',
+  added: 'Added to Saved',
+  browseRoutes: 'Browse routes',
+  emptyMessage: 'Tap the bookmark on a route or a transport point to keep it here.',
+  emptyTitle: 'Nothing saved yet',
+  moved: 'Moved to position {{position}} of {{total}}',
+  moveDown: 'Move {{name}} down',
+  moveUp: 'Move {{name}} up',
+  remove: 'Remove {{name}} from Saved',
+  removed: 'Removed from Saved',
+  reorder: 'Reorder',
+  reorderHint: 'Touch and hold an item to move it.',
+  save: 'Save {{name}}',
+};

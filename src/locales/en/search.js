@@ -1,0 +1,26 @@
+export default {
+  title: 'Search',
+  browse: 'Browse',
+  clear: 'Clear search',
+  fieldLabel: 'Search the guide',
+  hint: 'Try a level, a restaurant, a bus number or a magazine, in English or Chinese.',
+  noResults: 'Nothing found for “{{query}}”',
+  placeholder: 'Level, place or line',
+  resultCount_one: '{{count}} result',
+  resultCount_other: '{{count}} results',
+  // Never shown: further words that find each kind of result.
+  keywords: {
+    bus: 'bus minibus',
+    dining: 'dining restaurant food',
+    facility: 'facility',
+    ferry: 'ferry pier',
+    issue: 'publication magazine',
+    lobby_zone: 'lobby lift elevator',
+    observation: 'observation deck view',
+    parking: 'car park parking valet',
+    rail: 'rail train MTR',
+    route: 'route',
+    taxi: 'taxi',
+    walk: 'walking',
+  },
+};

@@ -1,0 +1,15 @@
+export default {
+  title: '已儲存',
+  added: '已加入「已儲存」',
+  browseRoutes: '瀏覽路線',
+  emptyMessage: '點按路線或交通點的書籤，即可儲存於此。',
+  emptyTitle: '尚未儲存任何項目',
+  moved: '已移至第 {{position}} 項，共 {{total}} 項',
+  moveDown: '將{{name}}下移',
+  moveUp: '將{{name}}上移',
+  remove: '從「已儲存」移除{{name}}',
+  removed: '已從「已儲存」移除',
+  reorder: '排序',
+  reorderHint: '長按項目即可調整次序。',
+  save: '儲存{{name}}',
+};
