@@ -3,7 +3,6 @@ package extract
 import (
 	"cmp"
 	"strings"
-	"unicode"
 
 	"github.com/paulmach/osm"
 
@@ -37,24 +36,6 @@ func ReadNameTag(tags osm.Tags, key string) localized.Text {
 			traditional = tag.Value
 		}
 	}
-	split := splitBilingualName(combined)
+	split := localized.Split(combined)
 	return localized.Text{En: cmp.Or(english, split.En), Zh: cmp.Or(traditional, chinese, split.Zh)}
-}
-
-// splitBilingualName splits the form that Hong Kong's mappers use, "彌敦道 Nathan Road", at the first
-// space after the last Han character. It also accepts the English name first.
-func splitBilingualName(name string) localized.Text {
-	lastHan := strings.LastIndexFunc(name, isHan)
-	if lastHan < 0 {
-		return localized.Text{En: name}
-	}
-	if chineseEnd, english, found := strings.Cut(name[lastHan:], " "); found {
-		return localized.Text{En: strings.TrimSpace(english), Zh: name[:lastHan] + chineseEnd}
-	}
-	chineseStart := strings.LastIndexByte(name[:strings.IndexFunc(name, isHan)], ' ') + 1
-	return localized.Text{En: strings.TrimSpace(name[:chineseStart]), Zh: name[chineseStart:]}
-}
-
-func isHan(character rune) bool {
-	return unicode.Is(unicode.Han, character)
 }

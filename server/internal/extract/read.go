@@ -27,11 +27,11 @@ func Read(ctx context.Context, path string) (*Extract, error) {
 }
 
 func readFile(ctx context.Context, path string) (*Extract, error) {
-	file, err := os.Open(path) //nolint:gosec // The operator chooses path.
+	file, err := os.Open(path)
 	if err != nil {
 		return nil, err
 	}
-	defer func() { _ = file.Close() }()
+	defer file.Close()
 
 	switch lowerPath := strings.ToLower(path); {
 	case strings.HasSuffix(lowerPath, ".pbf"):
@@ -52,7 +52,7 @@ func readPBF(ctx context.Context, reader io.Reader) (*Extract, error) {
 }
 
 func scanObjects(scanner osm.Scanner) (*Extract, error) {
-	defer func() { _ = scanner.Close() }()
+	defer scanner.Close()
 
 	result := &Extract{}
 	for scanner.Scan() {

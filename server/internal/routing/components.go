@@ -15,14 +15,9 @@ const (
 )
 
 // connectivity holds, for a segment, the largest component that a trip from it reaches (forward) and
-// the largest from which a trip reaches it (backward).
+// the largest from which a trip reaches it (backward). A route is certain when the forward value of
+// its start equals the backward value of its destination.
 type connectivity [2]componentID
-
-// mayLeadTo is false only when no route leads from the segment of c to that of destination.
-// A route is certain when c[forward] equals destination[backward].
-func (c connectivity) mayLeadTo(destination connectivity) bool {
-	return c[forward] <= destination[forward] && destination[backward] <= c[backward]
-}
 
 // labelSegments returns the connectivity of each segment.
 func labelSegments(streets *network, searchGraph *graph) []connectivity {

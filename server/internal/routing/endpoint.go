@@ -60,6 +60,18 @@ func (r *Router) buildAnchorTree(local plane, along direction) *anchorTree {
 	return tree
 }
 
+// findNearest returns the nearest snap of e. Between segments that meet there, an anchor prefers
+// the one that its tree is rooted at.
+func (e *Endpoint) findNearest(along direction) snap {
+	if e.isAnchor() {
+		tree := e.trees[along]()
+		if tree.paths != nil && tree.root.distanceMeters < e.nearest.distanceMeters+junctionSnapMeters {
+			return tree.root
+		}
+	}
+	return e.nearest
+}
+
 // findTree returns the precomputed tree of e when it is rooted at position.
 func (e *Endpoint) findTree(position snap, along direction) (*search, bool) {
 	if !e.isAnchor() {

@@ -23,7 +23,7 @@ func (r *Router) exploreStreets(position snap, collector *reachCollector) {
 		collector.passEdge(start, candidateReach{length: offStreet})
 	}
 
-	workspace := r.startSearch(r.listLinks(terminals, forward))
+	workspace := r.startSearch(r.listLinks(terminals, forward), forward)
 	defer r.searches.Put(workspace)
 	lengths := map[vertexID]walkLength{}
 	for vertex := range workspace.settleVertices() {

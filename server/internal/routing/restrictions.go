@@ -9,6 +9,9 @@ import (
 	"ascent/internal/routing/profile"
 )
 
+// closedEdge stands for a to way that is closed to cars. A mandatory turn onto it leaves no legal exit.
+const closedEdge edgeID = -1
+
 // restriction is the members of a turn restriction relation. It has a via node or via ways.
 type restriction struct {
 	value    string
@@ -74,6 +77,9 @@ func (b *networkBuilder) listNamedSequences(rule restriction) [][]edgeID {
 func (b *networkBuilder) completeSequence(rule restriction, prefix []edgeID) [][]edgeID {
 	var sequences [][]edgeID
 	last := prefix[len(prefix)-1]
+	if b.usesEveryWay(prefix, rule.viaWays) && b.meetsClosedWay(last, rule.toWays) {
+		sequences = append(sequences, append(slices.Clip(prefix), closedEdge))
+	}
 	for _, next := range b.network.exitsAfter(last) {
 		extended := append(slices.Clip(prefix), next)
 		isUTurn, nextWay := next == last.reverse(), b.findWayID(next)
@@ -141,4 +147,13 @@ func (b *networkBuilder) usesEveryWay(edges []edgeID, wayIDs []osm.WayID) bool {
 		}
 	}
 	return true
+}
+
+// meetsClosedWay reports whether edge ends on one of wayIDs that the network omits.
+func (b *networkBuilder) meetsClosedWay(edge edgeID, wayIDs []osm.WayID) bool {
+	return slices.ContainsFunc(wayIDs, func(wayID osm.WayID) bool {
+		way, isInExtract := b.source.FindWay(wayID)
+		return isInExtract && len(b.listWayEdges(wayID)) == 0 &&
+			slices.ContainsFunc(way.NodeIDs, func(id osm.NodeID) bool { return b.endsAtNode(edge, id) })
+	})
 }

@@ -79,9 +79,8 @@ func (r *Router) findPath(ends [2]*Endpoint) (path, error) {
 
 // findNearestPath joins the nearest segments of ends or, failing that, the nearest that connect.
 func (r *Router) findNearestPath(ends [2]*Endpoint) (path, error) {
-	nearest := [2]snap{ends[forward].nearest, ends[backward].nearest}
-	if ends[forward].isNearStreet && ends[backward].isNearStreet &&
-		r.connectivity[nearest[forward].segment].mayLeadTo(r.connectivity[nearest[backward].segment]) {
+	if ends[forward].isNearStreet && ends[backward].isNearStreet {
+		nearest := [2]snap{ends[forward].findNearest(forward), ends[backward].findNearest(backward)}
 		if result, found := r.joinSnaps(ends, nearest); found {
 			return result, nil
 		}
@@ -140,15 +139,20 @@ func (r *Router) searchPath(ends [2]*Endpoint, snaps [2]snap, links [2][]arc, co
 			return tree.tracePath(links[along.opposite()], costLimit)
 		}
 	}
-	workspace := r.startSearch(links[forward])
+	// From the end in the smaller component, a search that cannot succeed soon runs out of streets.
+	along := forward
+	if r.connectivity[snaps[backward].segment][backward] > r.connectivity[snaps[forward].segment][forward] {
+		along = backward
+	}
+	workspace := r.startSearch(links[along], along)
 	defer r.searches.Put(workspace)
-	workspace.runUntil(links[backward], costLimit)
-	return workspace.tracePath(links[backward], costLimit)
+	workspace.runUntil(links[along.opposite()], costLimit)
+	return workspace.tracePath(links[along.opposite()], costLimit)
 }
 
-// startSearch returns a forward search from seeds. The caller returns it to r.searches.
-func (r *Router) startSearch(seeds []arc) *search {
-	workspace := r.searches.Get().(*search) //nolint:forcetypeassert // The pool holds nothing else.
-	workspace.restart(seeds, forward)
+// startSearch returns a search from seeds. The caller returns it to r.searches.
+func (r *Router) startSearch(seeds []arc, along direction) *search {
+	workspace := r.searches.Get().(*search)
+	workspace.restart(seeds, along)
 	return workspace
 }

@@ -65,6 +65,10 @@ func (r *Router) listDraftSteps(p *path) []draftStep {
 	streets, first := r.streets, p.edges[0]
 	current := draftStep{maneuver: Depart, edge: first, way: streets.way(first), point: p.snaps[forward].point.Fixed().Point()}
 	var drafts []draftStep
+	if kind := current.way.Kind; kind.ChangesLevel() {
+		drafts = append(drafts, current)
+		current.maneuver = maneuverByKind[kind]
+	}
 	for index, edge := range p.edges {
 		if index > 0 {
 			previous := p.edges[index-1]

@@ -16,7 +16,9 @@ const (
 	secondsPerHour     = 3600
 	metersPerKilometer = 1000
 
-	signalDelaySeconds   = 8
+	signalDelaySeconds = 8
+	// signalPenaltySeconds stands for the queue at a signal, which a free-flow time leaves out.
+	signalPenaltySeconds = 15
 	gateDelaySeconds     = 15
 	gatePenaltySeconds   = 60
 	restrictedCostFactor = 3
@@ -27,7 +29,8 @@ type roadClass struct {
 	// speed applies where no limit is mapped.
 	speed float32
 	// limitShare is the share of a mapped limit that free-flowing traffic averages.
-	limitShare   float32
+	limitShare float32
+	// costFactor keeps through traffic off minor roads.
 	costFactor   float32
 	kind         Kind
 	isExpressway bool
@@ -132,6 +135,7 @@ func readDriveNode(tags osm.Tags) Node {
 	}
 	if highway == "traffic_signals" {
 		node.DelaySeconds += signalDelaySeconds
+		node.PenaltySeconds += signalPenaltySeconds
 	}
 	return node
 }
