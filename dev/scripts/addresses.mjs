@@ -1,14 +1,23 @@
+import { networkInterfaces } from 'node:os';
 import getPort from 'get-port';
-import { lanNetwork } from 'lan-network';
 import QRCode from 'qrcode';
 import { TEST_ADMIN } from './testAdmin.mjs';
 
 const PREFERRED_PORTS = { server: 8080, phone: 8081, preview: 8082 };
 const DEVELOPMENT_CLIENT_URL = 'exp+ascent://expo-development-client/';
+// Ethernet and Wi-Fi, as opposed to VPN tunnels and container bridges.
+const LAN_INTERFACE_PATTERN = /^(en|eth|wl)/;
+
+function findLanAddress() {
+  const lanAddress = Object.entries(networkInterfaces())
+    .flatMap(([name, addresses]) => (LAN_INTERFACE_PATTERN.test(name) ? addresses : []))
+    .find(({ family }) => family === 'IPv4');
+  return lanAddress?.address ?? '127.0.0.1';
+}
 
 /** Chooses free ports, and the address of this machine that a phone on its network can reach. */
 export async function chooseAddresses() {
-  const host = process.env.REACT_NATIVE_PACKAGER_HOSTNAME || (await lanNetwork()).address;
+  const host = process.env.REACT_NATIVE_PACKAGER_HOSTNAME || findLanAddress();
   const ports = {};
   for (const [name, port] of Object.entries(PREFERRED_PORTS)) {
     ports[name] = await getPort({ port });

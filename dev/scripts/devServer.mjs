@@ -8,6 +8,14 @@ import { SetupError } from './SetupError.mjs';
 import { TEST_ADMIN, runAccountCommand } from './testAdmin.mjs';
 
 const JWT_SECRET_BYTES = 32;
+const SUCCESSFUL_REQUEST_PATTERN = /"msg":"request".*"status":[123]\d\d\b/;
+
+/** Leaves out successful requests, of which the seed alone makes hundreds. */
+function printLogLine(line) {
+  if (!SUCCESSFUL_REQUEST_PATTERN.test(line)) {
+    console.log(`[server] ${line}`);
+  }
+}
 
 /** Returns OSM_FILE and GTFS_FILE, where set, as absolute paths. npm sets INIT_CWD to the caller's directory. */
 export function resolveDataFiles() {
@@ -41,7 +49,7 @@ export async function startDevServer({ binary, databaseUrl, stateDirectory, addr
       ALLOWED_ORIGINS: `${previewUrl},http://127.0.0.1:${ports.preview}`,
       ...env,
     },
-    onLine: (line) => console.log(`[server] ${line}`),
+    onLine: printLogLine,
   });
 }
 

@@ -1,8 +1,7 @@
-import pWaitFor from 'p-wait-for';
 import { DEV_DIRECTORY, EXPO_CLI, ROOT_DIRECTORY } from './paths.mjs';
 import { runCommand, startProcess } from './processes.mjs';
 
-const READY_LOG_PATTERN = /Waiting on http/;
+const READY_LOG_PATTERN = /Waiting on /;
 
 async function startExpo(name, projectDirectory, args, env) {
   let isReady = false;
@@ -14,7 +13,7 @@ async function startExpo(name, projectDirectory, args, env) {
       console.log(`[${name}] ${line}`);
     },
   });
-  await pWaitFor(() => isReady || !expo.isRunning());
+  await expo.waitUntilReady(() => isReady, `Expo (${name})`);
   return expo;
 }
 

@@ -2,6 +2,10 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
+import pWaitFor from 'p-wait-for';
+import { SetupError } from './SetupError.mjs';
+
+const POLL_INTERVAL_MS = 50;
 
 const execFileAsync = promisify(execFile);
 const startedProcesses = new Set();
@@ -25,9 +29,16 @@ export function startProcess(command, args, { cwd, env, onLine }) {
     createInterface({ input }).on('line', onLine);
   }
   const exit = once(child, 'close');
+  const hasExited = () => child.exitCode !== null || child.signalCode !== null;
   const startedProcess = {
     exit,
-    isRunning: () => child.exitCode === null && child.signalCode === null,
+    async waitUntilReady(isReady, label) {
+      await pWaitFor(() => hasExited() || isReady(), { interval: POLL_INTERVAL_MS });
+      if (hasExited()) {
+        await exit;
+        throw new SetupError(`${label} stopped while starting. Its log gives the cause.`);
+      }
+    },
     async stop() {
       child.kill('SIGTERM');
       await exit;

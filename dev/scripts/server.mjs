@@ -1,8 +1,5 @@
-import pWaitFor from 'p-wait-for';
 import { startProcess } from './processes.mjs';
-import { SetupError } from './SetupError.mjs';
 
-const HEALTH_POLL_INTERVAL_MS = 50;
 const LISTENING_LOG_PATTERN = /"msg":"listening".*"address":"[^"]*:(\d+)"/;
 
 async function isHealthy(url) {
@@ -22,11 +19,6 @@ export async function startServer({ binary, env, onLine }) {
       onLine(line);
     },
   });
-  const hasFinishedStarting = async () => !server.isRunning() || (url !== null && (await isHealthy(url)));
-  await pWaitFor(hasFinishedStarting, { interval: HEALTH_POLL_INTERVAL_MS });
-  if (!server.isRunning()) {
-    await server.exit;
-    throw new SetupError('The server stopped while starting. Its log gives the cause.');
-  }
+  await server.waitUntilReady(() => url !== null && isHealthy(url), 'The server');
   return { ...server, url };
 }

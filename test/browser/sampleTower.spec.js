@@ -49,7 +49,7 @@ test('the sample district has a step-free way round its footbridge', async ({ re
 
 test('the sample feed has an itinerary with a transfer', async ({ request, server }) => {
   const trip = {
-    start: { address: 'Mong Kok Station' },
+    start: { address: 'Tsim Sha Tsui Station' },
     mode: 'transit',
     departAt: '2027-01-11T11:00:00+08:00',
   };

@@ -4,7 +4,7 @@
 const ROWS_BY_MODE = {
   rail: [
     ['Kowloon Station', '九龍站', 22.30426, 114.16144, 4, [['Tung Chung Line', '東涌綫'], ['Airport Express', '機場快綫']]],
-    ['West Kowloon Station', '香港西九龍站', 22.3038, 114.1655, 9, [['High Speed Rail', '高速鐵路']]],
+    ['West Kowloon Station', '香港西九龍站', 22.3038, 114.1655, 10, [['High Speed Rail', '高速鐵路']]],
     ['Austin Station', '柯士甸站', 22.30342, 114.16673, 11, [['Tuen Ma Line', '屯馬綫']]],
   ],
   bus: [
@@ -12,8 +12,8 @@ const ROWS_BY_MODE = {
     ['Minibus terminus', '專線小巴總站', 22.30501, 114.16291, 6, ['26', '74', '77M']],
   ],
   ferry: [
-    ['China Ferry Terminal', '中港碼頭', 22.30023, 114.16783, 16, []],
-    ['Star Ferry', '天星碼頭', 22.2943, 114.16911, 26, [['Central', '中環'], ['Wan Chai', '灣仔']]],
+    ['China Ferry Terminal', '中港碼頭', 22.30023, 114.16783, 15, []],
+    ['Star Ferry', '天星碼頭', 22.2943, 114.16911, 25, [['Central', '中環'], ['Wan Chai', '灣仔']]],
   ],
   taxi: [
     ['Nga Cheung Road taxi stand', '雅翔道的士站', 22.3041, 114.15975, 1, [['Urban taxis', '市區的士']]],
@@ -21,8 +21,8 @@ const ROWS_BY_MODE = {
   ],
   walk: [
     ['Jordan Road Footbridge', '佐敦道行人天橋', 22.30426, 114.1628, 5, [['To Jordan', '往佐敦']]],
-    ['West Kowloon Art Park', '西九藝術公園', 22.3002, 114.1565, 12, [['Waterfront promenade', '海濱長廊']]],
-    ['Kowloon Park', '九龍公園', 22.301, 114.1703, 18, [['To Tsim Sha Tsui', '往尖沙咀']]],
+    ['West Kowloon Art Park', '西九藝術公園', 22.3002, 114.1565, 13, [['Waterfront promenade', '海濱長廊']]],
+    ['Kowloon Park', '九龍公園', 22.301, 114.1703, 17, [['To Tsim Sha Tsui', '往尖沙咀']]],
   ],
 };
 
