@@ -1,0 +1,119 @@
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { useIssueActions } from '../../hooks/useIssueActions';
+import { useLocale } from '../../hooks/useLocale';
+import { selectTransfer } from '../../store/downloadsSlice';
+import { cancelDownload } from '../../store/downloadThunks';
+import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/metrics';
+import { formatCalendarDate, formatFileSize, joinDetails } from '../../utils/formatters';
+import AppText from '../AppText';
+import Button from '../Button';
+import Card from '../Card';
+import IconButton from '../IconButton';
+import ProgressBar from '../ProgressBar';
+import Touchable from '../Touchable';
+import IssueCover from './IssueCover';
+import IssueStatus from './IssueStatus';
+
+const COVER_WIDTH = 78;
+
+function TransferProgress({ issue, receivedBytes }) {
+  const { t, localize } = useLocale();
+  const sizes = { received: formatFileSize(receivedBytes), total: formatFileSize(issue.sizeBytes) };
+  return (
+    <>
+      <AppText variant="caption" isTabular style={styles.details}>
+        {t('publications.progress', sizes)}
+      </AppText>
+      <ProgressBar
+        fraction={receivedBytes / issue.sizeBytes}
+        label={t('publications.downloading', { title: localize(issue.title) })}
+      />
+    </>
+  );
+}
+
+function IssueSummary({ entry, transfer }) {
+  const { t, localize } = useLocale();
+  const { issue } = entry;
+  return (
+    <>
+      <IssueCover issue={issue} style={styles.cover} />
+      <View style={styles.text}>
+        <AppText variant="subtitle">{localize(issue.title)}</AppText>
+        {transfer ? (
+          <TransferProgress issue={issue} receivedBytes={transfer.receivedBytes} />
+        ) : (
+          <>
+            <AppText variant="caption" style={styles.details}>
+              {joinDetails(
+                formatCalendarDate(issue.issueDate, 'monthYear', t),
+                formatFileSize(issue.sizeBytes),
+              )}
+            </AppText>
+            <IssueStatus entry={entry} />
+          </>
+        )}
+      </View>
+    </>
+  );
+}
+
+/** A press opens the downloaded copy, or downloads the issue first. */
+export default function IssueCard({ entry }) {
+  const { t, localize } = useLocale();
+  const dispatch = useDispatch();
+  const { openReader, startDownload, confirmDeletion } = useIssueActions();
+  const { issue, download, isOutdated } = entry;
+  const transfer = useSelector((state) => selectTransfer(state, issue.id));
+  const title = localize(issue.title);
+
+  return (
+    <Card style={layout.column}>
+      <View style={styles.row}>
+        {transfer ? (
+          <View style={styles.summary}>
+            <IssueSummary entry={entry} transfer={transfer} />
+          </View>
+        ) : (
+          <Touchable onPress={() => (download ? openReader : startDownload)(issue.id)} style={styles.summary}>
+            <IssueSummary entry={entry} />
+          </Touchable>
+        )}
+        {transfer && (
+          <IconButton
+            icon="close"
+            label={t('publications.cancelDownload', { title })}
+            onPress={() => dispatch(cancelDownload(issue.id))}
+          />
+        )}
+        {download && !transfer && (
+          <IconButton
+            icon="trash-outline"
+            color="onSurfaceVariant"
+            label={t('publications.deleteDownload', { title })}
+            onPress={() => confirmDeletion(entry)}
+          />
+        )}
+      </View>
+      {isOutdated && !transfer && (
+        <Button
+          variant="secondary"
+          icon="refresh"
+          label={t('publications.downloadUpdate')}
+          onPress={() => startDownload(issue.id)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { ...layout.row, gap: spacing.small },
+  summary: { ...layout.row, flex: 1, flexWrap: 'wrap' },
+  cover: { width: COVER_WIDTH },
+  text: { flex: 1 },
+  details: { marginBottom: spacing.small },
+});

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useLocale } from '../../hooks/useLocale';
+import { createThemedStyles } from '../../styles/createThemedStyles';
+import { radii, sizes } from '../../styles/metrics';
+import { formatDepartureTime } from '../../utils/departureText';
+import AppText from '../AppText';
+import GoldFill from '../GoldFill';
+import Touchable from '../Touchable';
+
+const CELL_GAP = 6;
+const MIN_CELL_WIDTH = 54;
+
+const TEXT_COLORS = {
+  past: 'onSurfaceSubtle',
+  suspended: 'onSurfaceSubtle',
+  next: 'onGold',
+  upcoming: 'onSurface',
+};
+
+function DepartureCell({ departure, state, minWidth, onPress }) {
+  const { t } = useLocale();
+  const styles = useStyles();
+  const time = formatDepartureTime(departure);
+  const isOperating = state === 'next' || state === 'upcoming';
+  const Container = onPress && isOperating ? Touchable : View;
+  return (
+    <Container
+      accessible
+      aria-label={t(`shuttle.departure.${state}`, { time })}
+      {...(Container === Touchable && { onPress: () => onPress(departure) })}
+      style={[styles.cell, isOperating && styles.operating, { minWidth }]}
+    >
+      {state === 'next' && <GoldFill borderRadius={radii.tile} />}
+      <AppText
+        variant={isOperating ? 'strong' : 'body'}
+        color={TEXT_COLORS[state]}
+        isTabular
+        style={state === 'suspended' && styles.suspended}
+      >
+        {time}
+      </AppText>
+    </Container>
+  );
+}
+
+/**
+ * Times in as many equal columns as the width and the text size allow.
+ * `getState(departure)` returns `past`, `suspended`, `next` or `upcoming`.
+ */
+export default function DepartureGrid({ departures, getState, onPressDeparture }) {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const [gridWidth, setGridWidth] = useState(0);
+  const columnCount = Math.max(
+    1,
+    Math.floor((gridWidth + CELL_GAP) / (MIN_CELL_WIDTH * fontScale + CELL_GAP)),
+  );
+  const cellWidth = Math.max(MIN_CELL_WIDTH, Math.floor((gridWidth + CELL_GAP) / columnCount - CELL_GAP));
+  return (
+    <View style={styles.grid} onLayout={(event) => setGridWidth(event.nativeEvent.layout.width)}>
+      {departures.map((departure) => (
+        <DepartureCell
+          key={departure}
+          departure={departure}
+          state={getState(departure)}
+          minWidth={cellWidth}
+          onPress={onPressDeparture}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: CELL_GAP },
+  cell: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 4,
+    borderRadius: radii.tile,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  operating: { backgroundColor: colors.surfaceVariant },
+  suspended: { textDecorationLine: 'line-through' },
+}));

@@ -1,0 +1,6 @@
+export default {
+  listSeparator: ', ',
+  readLess: 'Show less',
+  readMore: 'Read more',
+  suspendedLines: 'Suspended: {{lines}}',
+};
