@@ -39,10 +39,10 @@ func (n *network) setPathEnds(p *path, snaps [2]snap, terminals [2][]terminal) {
 	p.snaps = snaps
 	p.startOffset = findOffset(terminals[forward], p.edges[0])
 	p.endOffset = findOffset(terminals[backward], p.edges[len(p.edges)-1])
-	if len(p.edges) > 1 && n.measureTravelledMeters(p, 0) < junctionSnapMeters {
+	if len(p.edges) > 1 && n.measureTravelledMeters(p, 0) == 0 {
 		p.edges, p.startOffset = p.edges[1:], 0
 	}
-	if last := len(p.edges) - 1; last > 0 && p.endOffset < junctionSnapMeters {
+	if last := len(p.edges) - 1; last > 0 && p.endOffset == 0 {
 		p.edges, p.endOffset = p.edges[:last], n.segment(p.edges[last-1]).meters
 	}
 }

@@ -16,9 +16,9 @@ import (
 const (
 	propertySeed    = "118"
 	tripsPerNetwork = 20
-	// secondaryLimitShare is the share of the speed limit that the profile drives on a secondary road.
-	secondaryLimitShare  = 0.85
-	costToleranceSeconds = 0.1
+	// secondaryCostPerMeter is the profile's cost of a metre of secondary road with a limit of 1 km/h.
+	secondaryCostPerMeter = 3.6 / 0.85 * 1.25
+	costToleranceSeconds  = 0.1
 )
 
 func TestDrivesAgreeWithReferenceSearch(t *testing.T) {
@@ -81,7 +81,7 @@ func (n *generatedNetwork) measureLastMoveCost(nodes string) float64 {
 	if !isLegal || n.breaksRestriction(nodes) {
 		return math.Inf(1)
 	}
-	cost := geo.DistanceMeters(n.locate(move[0]), n.locate(move[1])) * 3.6 / (float64(speedLimit) * secondaryLimitShare)
+	cost := geo.DistanceMeters(n.locate(move[0]), n.locate(move[1])) * secondaryCostPerMeter / float64(speedLimit)
 	if len(nodes) > 2 {
 		cost += n.measureTurnCost(nodes[len(nodes)-3], move[0], move[1])
 	}

@@ -115,6 +115,11 @@ func (r *Router) findSnaps(ends [2]*Endpoint) ([2]snap, error) {
 
 // joinSnaps returns the cheapest path from snaps[forward] to snaps[backward].
 func (r *Router) joinSnaps(ends [2]*Endpoint, snaps [2]snap) (path, bool) {
+	if snaps[forward].point == snaps[backward].point {
+		// The ends coincide, though on a junction they may have snapped to different segments.
+		edge, offset := snaps[forward].segment.forwardEdge(), snaps[forward].offsetMeters
+		return path{edges: []edgeID{edge}, snaps: snaps, startOffset: offset, endOffset: offset}, true
+	}
 	var terminals [2][]terminal
 	var links [2][]arc
 	for _, along := range directions {

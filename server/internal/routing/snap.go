@@ -5,7 +5,7 @@ import "ascent/internal/geo"
 // MaxSnapMeters is the farthest that the start or destination may be from a street.
 const MaxSnapMeters = 500
 
-// junctionSnapMeters is the distance within which a snap counts as being on a junction.
+// junctionSnapMeters is the distance within which a snap moves onto a junction.
 const junctionSnapMeters = 0.5
 
 // snapRadii are the metres that a snap searches in turn, since most points are beside a street.
@@ -74,8 +74,13 @@ func (r *Router) snapToSegment(local plane, id segmentID, limitMeters float64) (
 	if distanceMeters > minChannelMeters && r.coast.separates(local, point.Fixed()) {
 		return snap{}, false
 	}
-	offset := min(float32(offsetMeters), r.streets.segments[id].meters)
-	return snap{segment: id, point: point, offsetMeters: offset, distanceMeters: distanceMeters}, true
+	result := snap{segment: id, point: point, offsetMeters: float32(offsetMeters), distanceMeters: distanceMeters}
+	if lengthMeters := r.streets.segments[id].meters; result.offsetMeters < junctionSnapMeters {
+		result.point, result.offsetMeters = line[0].Point(), 0
+	} else if result.offsetMeters > lengthMeters-junctionSnapMeters {
+		result.point, result.offsetMeters = line[len(line)-1].Point(), lengthMeters
+	}
+	return result, true
 }
 
 // terminal is an edge on which a trip can start or end, and the metres along it where it does.
@@ -93,7 +98,7 @@ func (r *Router) listTerminals(position snap, along direction) []terminal {
 		{edge: edge.reverse(), offsetMeters: r.streets.segment(edge).meters - position.offsetMeters},
 	}
 	for _, candidate := range candidates[:2] {
-		if candidate.offsetMeters < junctionSnapMeters {
+		if candidate.offsetMeters == 0 {
 			candidates = r.appendJunctionTerminals(candidates, candidate.edge, along)
 		}
 	}

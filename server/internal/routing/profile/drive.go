@@ -18,7 +18,7 @@ const (
 
 	signalDelaySeconds = 8
 	// signalPenaltySeconds stands for the queue at a signal, which a free-flow time leaves out.
-	signalPenaltySeconds = 15
+	signalPenaltySeconds = 8
 	gateDelaySeconds     = 15
 	gatePenaltySeconds   = 60
 	restrictedCostFactor = 3
@@ -30,7 +30,7 @@ type roadClass struct {
 	speed float32
 	// limitShare is the share of a mapped limit that free-flowing traffic averages.
 	limitShare float32
-	// costFactor keeps through traffic off minor roads.
+	// costFactor draws through traffic off minor roads and onto the slip roads of main ones.
 	costFactor   float32
 	kind         Kind
 	isExpressway bool
@@ -38,18 +38,18 @@ type roadClass struct {
 
 var roadClasses = map[string]roadClass{
 	"motorway":       {speed: 80, limitShare: 0.95, costFactor: 1, isExpressway: true},
-	"motorway_link":  {speed: 50, limitShare: 0.9, costFactor: 1, isExpressway: true, kind: SlipRoad},
+	"motorway_link":  {speed: 50, limitShare: 0.9, costFactor: 0.8, isExpressway: true, kind: SlipRoad},
 	"trunk":          {speed: 50, limitShare: 0.95, costFactor: 1, isExpressway: true},
-	"trunk_link":     {speed: 45, limitShare: 0.9, costFactor: 1, isExpressway: true, kind: SlipRoad},
-	"primary":        {speed: 45, limitShare: 0.9, costFactor: 1},
-	"primary_link":   {speed: 40, limitShare: 0.8, costFactor: 1, kind: SlipRoad},
-	"secondary":      {speed: 42, limitShare: 0.85, costFactor: 1},
-	"secondary_link": {speed: 35, limitShare: 0.7, costFactor: 1, kind: SlipRoad},
-	"tertiary":       {speed: 35, limitShare: 0.7, costFactor: 1},
-	"tertiary_link":  {speed: 30, limitShare: 0.6, costFactor: 1, kind: SlipRoad},
-	"unclassified":   {speed: 30, limitShare: 0.6, costFactor: 1.1},
-	"residential":    {speed: 25, limitShare: 0.6, costFactor: 1.1},
-	"road":           {speed: 20, limitShare: 0.6, costFactor: 1.1},
+	"trunk_link":     {speed: 45, limitShare: 0.9, costFactor: 0.8, isExpressway: true, kind: SlipRoad},
+	"primary":        {speed: 45, limitShare: 0.9, costFactor: 1.15},
+	"primary_link":   {speed: 40, limitShare: 0.8, costFactor: 0.8, kind: SlipRoad},
+	"secondary":      {speed: 42, limitShare: 0.85, costFactor: 1.25},
+	"secondary_link": {speed: 35, limitShare: 0.7, costFactor: 1.25, kind: SlipRoad},
+	"tertiary":       {speed: 35, limitShare: 0.7, costFactor: 1.3},
+	"tertiary_link":  {speed: 30, limitShare: 0.6, costFactor: 1.3, kind: SlipRoad},
+	"unclassified":   {speed: 30, limitShare: 0.6, costFactor: 1.4},
+	"residential":    {speed: 25, limitShare: 0.6, costFactor: 1.4},
+	"road":           {speed: 20, limitShare: 0.6, costFactor: 1.4},
 	"living_street":  {speed: 10, limitShare: 0.6, costFactor: 1.5},
 	"service":        {speed: 15, limitShare: 0.6, costFactor: 1.5, kind: ServiceRoad},
 }
