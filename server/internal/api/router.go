@@ -60,6 +60,7 @@ func NewRouter(dependencies Dependencies) (*gin.Engine, error) {
 	router.NoMethod(respondWith(apperror.New(http.StatusMethodNotAllowed, "method_not_allowed", "the path does not accept this method")))
 
 	h.addPublicRoutes(router)
+	h.addGuideRoutes(router.Group("/guide"))
 	h.addEditorRoutes(router.Group("/editor", forbidCaching, limitDatabaseTime))
 	return router, nil
 }
