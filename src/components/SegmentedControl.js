@@ -9,12 +9,14 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 /**
- * `options` is `[{value, label, icon?}]`. `isStacked` puts each icon above its label.
+ * `options` is `[{value, label, spokenLabel?, icon?}]`. `isStacked` puts each icon above its label.
  * Segments wrap onto further rows when large text does not fit on one.
  */
 export default function SegmentedControl({ label, options, value, onChange, isStacked = false }) {
   const { haptics } = useServices();
   const styles = useStyles();
+  // Nearly equal widths, with slack for a label that is longer than the rest.
+  const minWidth = `${85 / options.length}%`;
 
   function selectOption(option) {
     haptics.signalSelection();
@@ -30,10 +32,10 @@ export default function SegmentedControl({ label, options, value, onChange, isSt
           <Touchable
             key={option.value}
             role="tab"
-            aria-label={option.label}
+            aria-label={option.spokenLabel ?? option.label}
             aria-selected={isSelected}
             onPress={() => selectOption(option)}
-            style={[styles.segment, isStacked && styles.stackedSegment]}
+            style={[styles.segment, isStacked && styles.stackedSegment, { minWidth }]}
           >
             {isSelected && <GoldFill borderRadius={radii.control} />}
             {option.icon && <Icon name={option.icon} size={isStacked ? 19 : 17} color={color} />}
@@ -58,7 +60,6 @@ const useStyles = createThemedStyles((colors) => ({
   segment: {
     flexGrow: 1,
     minHeight: sizes.touchTarget,
-    minWidth: sizes.touchTarget,
     paddingHorizontal: 5,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,5 @@
 import { useId } from 'react';
+import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Svg, { ClipPath, G, Path, Rect } from 'react-native-svg';
 
@@ -20,28 +21,30 @@ export default function TowerDrawing({ width, height, bands, markedLevel }) {
   const clipId = useId().replace(/\W/g, '');
   const marker = markedLevel && getBandExtent({ levelFrom: markedLevel, levelTo: markedLevel }, height);
   return (
-    <Svg width={width} height={height} aria-hidden>
-      <ClipPath id={clipId}>
-        <Path d={createTowerOutline(width, height)} />
-      </ClipPath>
-      <G clipPath={`url(#${clipId})`}>
-        <Rect width={width} height={height} fill={colors.outlineVariant} />
-        {sortBandsForDrawing(bands).map((band, index) => {
-          const extent = getBandExtent(band, height);
-          return (
-            <Rect
-              key={index}
-              y={extent.top}
-              width={width}
-              height={Math.max(extent.height, MIN_BAND_HEIGHT)}
-              fill={band.colour}
-            />
-          );
-        })}
-        <Path d={createFloorLines(width, height)} stroke={colors.background} strokeOpacity={0.28} />
-        <Rect x={width / 2} width={width / 2} height={height} fill={colors.onGold} fillOpacity={0.13} />
-      </G>
-      {marker && <Rect y={marker.middle - 1.5} width={width} height={3} rx={1.5} fill={colors.onSurface} />}
-    </Svg>
+    <View aria-hidden>
+      <Svg width={width} height={height}>
+        <ClipPath id={clipId}>
+          <Path d={createTowerOutline(width, height)} />
+        </ClipPath>
+        <G clipPath={`url(#${clipId})`}>
+          <Rect width={width} height={height} fill={colors.outlineVariant} />
+          {sortBandsForDrawing(bands).map((band, index) => {
+            const extent = getBandExtent(band, height);
+            return (
+              <Rect
+                key={index}
+                y={extent.top}
+                width={width}
+                height={Math.max(extent.height, MIN_BAND_HEIGHT)}
+                fill={band.colour}
+              />
+            );
+          })}
+          <Path d={createFloorLines(width, height)} stroke={colors.background} strokeOpacity={0.28} />
+          <Rect x={width / 2} width={width / 2} height={height} fill={colors.onGold} fillOpacity={0.13} />
+        </G>
+        {marker && <Rect y={marker.middle - 1.5} width={width} height={3} rx={1.5} fill={colors.onSurface} />}
+      </Svg>
+    </View>
   );
 }

@@ -44,14 +44,17 @@ function resolveLinkState(path, options) {
   }
 }
 
-export function createLinking({ apiUrl, links }) {
+export function createLinking({ apiUrl, links, notifications }) {
   return {
     prefixes: [APP_SCHEME, apiUrl],
     config,
     // A development build is launched with a URL that addresses Expo, not a screen.
     filter: (url) => !url.includes('expo-development-client'),
-    getInitialURL: links.getInitialUrl,
-    subscribe: links.subscribe,
+    getInitialURL: async () => (await links.getInitialUrl()) ?? notifications.getInitialUrl(),
+    subscribe(listener) {
+      const unsubscribers = [links, notifications].map((source) => source.subscribe(listener));
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+    },
     getStateFromPath: resolveLinkState,
   };
 }

@@ -5,7 +5,7 @@ import { CONTENT_TYPES } from '../config/contentSchemas';
 import { editorApi } from '../services/editor/editorApi';
 import { chooseLanguage } from '../utils/language';
 import { contentRequestsReducer, createContentCacheReducer, createContentCacheSchema } from './contentSlice';
-import { createDeviceState, deviceReducer } from './deviceSlice';
+import { createDeviceState, deviceReducer, storageWriteFailed } from './deviceSlice';
 import { downloadsReducer, downloadsSchema, transfersReducer } from './downloadsSlice';
 import { editorSessionReducer } from './editorSessionSlice';
 import { journeyReducer, journeySchema } from './journeySlice';
@@ -15,29 +15,34 @@ import { createSettingsReducer, settingsSchema } from './settingsSlice';
 import { shuttleReducer, shuttleSchema } from './shuttleSlice';
 
 /** One storage key for each type keeps every value under Android's 2 MB row limit. */
-function createContentReducer(storage) {
+function createContentReducer(persistence) {
   const entries = CONTENT_TYPES.map((type) => [
     type,
-    persistSlice(storage, `content:${type}`, createContentCacheReducer(type), createContentCacheSchema(type)),
+    persistSlice(
+      persistence,
+      `content:${type}`,
+      createContentCacheReducer(type),
+      createContentCacheSchema(type),
+    ),
   ]);
   return combineReducers(Object.fromEntries(entries));
 }
 
 export function createAppStore(services) {
-  const { storage } = services;
+  const persistence = { storage: services.storage, onWriteError: () => store.dispatch(storageWriteFailed()) };
   const settingsReducer = createSettingsReducer(chooseLanguage(services.deviceLanguageTag));
   const store = configureStore({
     reducer: {
-      content: createContentReducer(storage),
+      content: createContentReducer(persistence),
       contentRequests: contentRequestsReducer,
       device: deviceReducer,
-      downloads: persistSlice(storage, 'downloads', downloadsReducer, downloadsSchema),
+      downloads: persistSlice(persistence, 'downloads', downloadsReducer, downloadsSchema),
       [editorApi.reducerPath]: editorApi.reducer,
       editorSession: editorSessionReducer,
-      journey: persistSlice(storage, 'journey', journeyReducer, journeySchema),
-      savedItems: persistSlice(storage, 'savedItems', savedItemsReducer, savedItemsSchema),
-      settings: persistSlice(storage, 'settings', settingsReducer, settingsSchema),
-      shuttle: persistSlice(storage, 'shuttle', shuttleReducer, shuttleSchema),
+      journey: persistSlice(persistence, 'journey', journeyReducer, journeySchema),
+      savedItems: persistSlice(persistence, 'savedItems', savedItemsReducer, savedItemsSchema),
+      settings: persistSlice(persistence, 'settings', settingsReducer, settingsSchema),
+      shuttle: persistSlice(persistence, 'shuttle', shuttleReducer, shuttleSchema),
       transfers: transfersReducer,
     },
     preloadedState: { device: createDeviceState(services.clock.getTime()) },

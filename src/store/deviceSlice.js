@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 export function createDeviceState(now) {
-  return { now, isOnline: true, isMetered: false, isForeground: true };
+  return { now, isOnline: true, isMetered: false, isForeground: true, hasStorageFailed: false };
 }
 
 const deviceSlice = createSlice({
@@ -18,6 +18,9 @@ const deviceSlice = createSlice({
     foregroundChanged(state, { payload: isForeground }) {
       state.isForeground = isForeground;
     },
+    storageWriteFailed(state) {
+      state.hasStorageFailed = true;
+    },
   },
   selectors: {
     /** Epoch milliseconds; advances at each minute boundary and on return to the foreground. */
@@ -25,9 +28,11 @@ const deviceSlice = createSlice({
     selectIsOnline: (state) => state.isOnline,
     selectIsMetered: (state) => state.isMetered,
     selectIsForeground: (state) => state.isForeground,
+    selectHasStorageFailed: (state) => state.hasStorageFailed,
   },
 });
 
 export const deviceReducer = deviceSlice.reducer;
-export const { clockTicked, networkChanged, foregroundChanged } = deviceSlice.actions;
-export const { selectNow, selectIsOnline, selectIsMetered, selectIsForeground } = deviceSlice.selectors;
+export const { clockTicked, networkChanged, foregroundChanged, storageWriteFailed } = deviceSlice.actions;
+export const { selectNow, selectIsOnline, selectIsMetered, selectIsForeground, selectHasStorageFailed } =
+  deviceSlice.selectors;

@@ -2,7 +2,7 @@ import { HIGHEST_LEVEL, HOTEL_LEVELS, LOWEST_LEVEL } from '../config/tower';
 
 // The forms in which a level is written in Hong Kong: 55, 55/F, 55th floor, L55, Level 55, 55樓, 第55層.
 const LEVEL_PATTERN =
-  /^(?:level|floor|lv|l|f|第)?\.?\s*(\d+)(?:st|nd|rd|th)?\s*(?:\/?\s*f|floor|[樓楼層层])?\.?$/i;
+  /^(?:level|floor|lv\.?|l|f|第)?\s*(\d+)(?:st|nd|rd|th)?\s*(?:\/?\s*f|floor|[樓楼層层])?\.?$/i;
 
 /** Returns the level that `text` names, or null if it names none from 1 to 118. */
 export function parseLevel(text) {

@@ -20,6 +20,7 @@ export default {
   pullToCheck: 'Pull down to check again.',
   restart: 'Start again',
   retry: 'Retry',
+  storageFull: 'Your phone is out of space, so changes won’t be kept after you close the app.',
   takeMeThere: 'Take me there',
   unavailable: 'No longer available',
   undo: 'Undo',

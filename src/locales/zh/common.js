@@ -20,6 +20,7 @@ export default {
   pullToCheck: '向下拉即可重新整理。',
   restart: '重新開始',
   retry: '重試',
+  storageFull: '手機儲存空間不足，關閉應用程式後將不會保留變更。',
   takeMeThere: '帶我前往',
   unavailable: '已不再提供',
   undo: '復原',

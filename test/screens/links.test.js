@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+
+import { TEST_API_URL } from '../support/createTestServices';
+import { launchApp, pressControl } from '../support/launchApp';
+
+test.each([
+  ['levels/55', 'Mid Zone Lobby'],
+  ['destinations/deck', 'Sky Deck'],
+  ['restaurants/jade', 'Jade Terrace'],
+  ['routes/route-low', 'To lift bank A'],
+])('the guest link to %s opens its screen', async (guidePath, expectedText) => {
+  const app = await launchApp();
+
+  await app.openLink(`${TEST_API_URL}/guide/${guidePath}`);
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+test('a second level link replaces the first', async () => {
+  const app = await launchApp({ path: 'guide/levels/55' });
+
+  await app.openLink('ascent://guide/levels/80');
+
+  expect(screen.getByText('High Zone Lobby')).toBeVisible();
+});
+
+test.each(['guide/levels/999', 'guide/levels/abc', 'guide/unknown', 'guide/routes/%E0%A4%A'])(
+  'the malformed link %s opens Home with a message',
+  async (path) => {
+    await launchApp({ path });
+
+    expect(screen.getByRole('heading', { name: 'Harbour Crest' })).toBeVisible();
+    expect(screen.getByText('That link could not be opened.')).toBeVisible();
+  },
+);
+
+test('a malformed link that arrives on another screen returns to Home', async () => {
+  const app = await launchApp({ path: 'dining' });
+
+  await app.openLink('ascent://guide/unknown');
+
+  expect(screen.getByRole('heading', { name: 'Harbour Crest' })).toBeVisible();
+});
+
+test('a level is shared as a QR code and a link', async () => {
+  const { services } = await launchApp({ path: 'guide/levels/55' });
+  await pressControl('Share with a guest');
+  expect(screen.getByRole('img', { name: 'QR code for Level 55' })).toBeVisible();
+
+  await pressControl('Send link');
+
+  expect(services.links.shareText).toHaveBeenCalledWith(
+    `How to get to Level 55: ${TEST_API_URL}/guide/levels/55`,
+  );
+});
