@@ -1,0 +1,31 @@
+import { useSelector } from 'react-redux';
+
+import { useLocale } from '../../hooks/useLocale';
+import { selectIsOnline } from '../../store/deviceSlice';
+import Skeleton from '../Skeleton';
+import JourneyNotice from './JourneyNotice';
+
+const TOO_MANY_REQUESTS = 429;
+
+/** Stands for a useLatestResponse value that has no data. Offline, MapLayout gives the reason instead. */
+export default function RequestStatus({ response: { error, retry } }) {
+  const { t } = useLocale();
+  const isOnline = useSelector(selectIsOnline);
+  if (!isOnline) {
+    return null;
+  }
+  if (!error) {
+    return <Skeleton cardCount={2} cardHeight={72} />;
+  }
+  return (
+    <JourneyNotice
+      icon="alert-circle-outline"
+      tone="error"
+      title={t('journey.failure.title')}
+      message={t(
+        error.status === TOO_MANY_REQUESTS ? 'journey.failure.busyMessage' : 'journey.failure.message',
+      )}
+      action={{ label: t('common.retry'), onPress: retry }}
+    />
+  );
+}

@@ -1,0 +1,111 @@
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { useLocale } from '../../hooks/useLocale';
+import { createThemedStyles } from '../../styles/createThemedStyles';
+import { layout } from '../../styles/layout';
+import { radii, sizes, spacing } from '../../styles/metrics';
+import ScrollBody from '../ScrollBody';
+import Touchable from '../Touchable';
+
+/** How far the handle's touch target reaches above the visible edge of the sheet. */
+export const HANDLE_OVERHANG = 18;
+
+/** A released sheet settles at the height nearer to where it would be after moving on for this long. */
+const FLING_SECONDS = 0.2;
+
+/** A sheet with two heights. Its handle can be dragged or pressed, unless `isLocked`. */
+export default function DraggableSheet({
+  collapsedHeight,
+  expandedHeight,
+  isExpanded,
+  isLocked,
+  onExpandedChange,
+  contentKey,
+  footer,
+  children,
+}) {
+  const { t } = useLocale();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const scrollRef = useRef(null);
+  const restingHeight = isExpanded ? expandedHeight : collapsedHeight;
+  const height = useSharedValue(restingHeight);
+  const heightStyle = useAnimatedStyle(() => ({ height: height.get() }));
+
+  useEffect(() => {
+    height.set(withTiming(restingHeight));
+  }, [height, restingHeight]);
+
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [contentKey]);
+
+  const dragGesture = Gesture.Pan()
+    .withTestId('sheet-drag')
+    .enabled(!isLocked)
+    .activeOffsetY([-spacing.small, spacing.small])
+    .onUpdate(({ translationY }) => {
+      height.set(clamp(restingHeight - translationY, collapsedHeight, expandedHeight));
+    })
+    .onEnd(({ translationY, velocityY }) => {
+      const projectedHeight = restingHeight - translationY - velocityY * FLING_SECONDS;
+      const shouldExpand = projectedHeight > (collapsedHeight + expandedHeight) / 2;
+      height.set(withTiming(shouldExpand ? expandedHeight : collapsedHeight));
+      scheduleOnRN(onExpandedChange, shouldExpand);
+    });
+
+  return (
+    <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, heightStyle]}>
+      <View style={styles.background} />
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false}>
+          <Touchable
+            aria-label={t(isExpanded ? 'journey.map.collapse' : 'journey.map.expand')}
+            aria-expanded={isExpanded}
+            disabled={isLocked}
+            onPress={() => onExpandedChange(!isExpanded)}
+            style={styles.handleTarget}
+          >
+            <View style={styles.handle} />
+          </Touchable>
+        </View>
+      </GestureDetector>
+      <ScrollBody ref={scrollRef}>{children}</ScrollBody>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  sheet: { flexShrink: 1 },
+  background: {
+    position: 'absolute',
+    top: HANDLE_OVERHANG,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: `0 -4px 24px ${colors.shadow}`,
+  },
+  handleTarget: {
+    height: sizes.touchTarget,
+    paddingTop: HANDLE_OVERHANG,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  handle: { width: 36, height: 4, borderRadius: 2, backgroundColor: colors.outline },
+  footer: {
+    ...layout.row,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.gap,
+    borderTopWidth: 1,
+    borderTopColor: colors.outlineVariant,
+  },
+}));

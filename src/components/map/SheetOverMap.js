@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLocale } from '../../hooks/useLocale';
+import { useScopedState } from '../../hooks/useScopedState';
+import { useServices } from '../../hooks/useServices';
+import { createThemedStyles } from '../../styles/createThemedStyles';
+import { layout } from '../../styles/layout';
+import { radii, sizes, spacing } from '../../styles/metrics';
+import IconButton from '../IconButton';
+import DraggableSheet, { HANDLE_OVERHANG } from './DraggableSheet';
+import MapCredit from './MapCredit';
+
+const HEADER_HEIGHT = sizes.headerButton + 2 * spacing.gap;
+
+/**
+ * A full-bleed map under a sheet. `scene` is the map's `{markers, lines, focusPoints}`.
+ * `collapsedShare` is the share of the window that the collapsed sheet covers; `isTyping` holds it expanded.
+ */
+export default function SheetOverMap({ title, scene, collapsedShare, isTyping, contentKey, ...sheetProps }) {
+  const { MapView } = useServices();
+  const { t } = useLocale();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [isPanned, setIsPanned] = useScopedState(contentKey, false);
+
+  const headerBottom = insets.top + HEADER_HEIGHT;
+  const collapsedHeight = Math.round(height * collapsedShare);
+  const sheetTop = collapsedHeight - HANDLE_OVERHANG;
+
+  return (
+    <View aria-label={title} style={styles.screen}>
+      <MapView
+        {...scene}
+        focusPoints={isPanned ? [] : scene.focusPoints}
+        edgePadding={{ top: headerBottom, right: spacing.gutter, bottom: sheetTop, left: spacing.gutter }}
+        onPan={() => setIsPanned(true)}
+        style={StyleSheet.absoluteFill}
+      />
+      <MapCredit style={[styles.credit, { bottom: sheetTop + spacing.small }]} />
+      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+        <View style={[styles.header, { marginTop: insets.top }]}>
+          <IconButton
+            icon="arrow-back"
+            label={t('common.goBack')}
+            onPress={() => navigation.goBack()}
+            style={styles.mapButton}
+          />
+          <IconButton
+            icon="locate-outline"
+            color="primary"
+            label={t('journey.map.recenter')}
+            onPress={() => {
+              setIsPanned(false);
+              setIsExpanded(false);
+            }}
+            style={styles.mapButton}
+          />
+        </View>
+        <DraggableSheet
+          collapsedHeight={collapsedHeight}
+          expandedHeight={height - headerBottom + spacing.gap}
+          isExpanded={isExpanded || isTyping}
+          isLocked={isTyping}
+          onExpandedChange={setIsExpanded}
+          contentKey={contentKey}
+          {...sheetProps}
+        />
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { ...layout.fill, backgroundColor: colors.background },
+  overlay: { ...layout.fill, justifyContent: 'space-between', pointerEvents: 'box-none' },
+  header: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.gap,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  mapButton: { backgroundColor: colors.surfaceRaised, boxShadow: `0 2px 10px ${colors.shadow}` },
+  credit: {
+    position: 'absolute',
+    right: spacing.gutter,
+    paddingHorizontal: spacing.small,
+    borderRadius: radii.badge,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+  },
+}));
