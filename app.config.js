@@ -1,3 +1,5 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
 const { resolveApiUrl } = require('./src/config/apiUrl');
 
 const FONT_WEIGHTS = { 400: 'Regular', 500: 'Medium', 600: 'SemiBold', 700: 'Bold', 800: 'ExtraBold' };
@@ -15,6 +17,14 @@ function createFontPlugin() {
       android: { fonts: [{ fontFamily: 'Inter', fontDefinitions }] },
     },
   ];
+}
+
+/** Reminders are local notifications, so the push entitlement that expo-notifications adds is unused. */
+function removePushEntitlement(config) {
+  return withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
 }
 
 /** Guest links open the app only over HTTPS, so a development server has no link host. */
@@ -44,7 +54,13 @@ module.exports = ({ config }) => {
     ...config,
     ios: { ...config.ios, associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined },
     android: { ...config.android, intentFilters: linkHost ? [createIntentFilter(linkHost)] : undefined },
-    plugins: [...config.plugins, createFontPlugin(), ['react-native-maps', { androidGoogleMapsApiKey }]],
+    // A plugin listed earlier edits a native file later.
+    plugins: [
+      removePushEntitlement,
+      ...config.plugins,
+      createFontPlugin(),
+      ['react-native-maps', { androidGoogleMapsApiKey }],
+    ],
     extra: { hasGoogleMapsKey: Boolean(androidGoogleMapsApiKey) },
   };
 };
