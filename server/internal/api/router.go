@@ -89,6 +89,8 @@ func (h *handlers) addEditorRoutes(router *gin.RouterGroup) {
 	editor.GET("/history", handle(h.listHistory))
 	editor.POST("/history/:id/restore", handle(h.restoreHistoryEntry))
 	editor.POST("/files", handle(h.uploadFile))
+	editor.POST("/imports/timetable", handle(h.previewTimetableImport))
+	editor.POST("/imports/holidays", handle(h.previewHolidayImport))
 	editor.POST("/imports/holidays/save", handle(h.saveHolidayImport))
 
 	records := editor.Group("/content/:type")
