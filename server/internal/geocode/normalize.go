@@ -8,6 +8,8 @@ import (
 	"unicode/utf8"
 
 	"golang.org/x/text/unicode/norm"
+
+	"ascent/internal/localized"
 )
 
 //go:generate go run ./generate
@@ -35,7 +37,7 @@ func splitWords(text string) []string {
 		switch {
 		case character >= 'a' && character <= 'z':
 			folded.WriteByte(byte(character))
-		case isHan(character):
+		case localized.IsHan(character):
 			if replacement, found := simplified[character]; found {
 				character = replacement
 			}
@@ -76,20 +78,12 @@ func buildKey(name string) string {
 	return joinKey(expandAbbreviations(splitWords(name)))
 }
 
-func isHan(character rune) bool {
-	return character >= utf8.RuneSelf && unicode.Is(unicode.Han, character)
-}
-
-func containsHan(text string) bool {
-	return strings.ContainsFunc(text, isHan)
-}
-
 // measureKey returns the length of key in letters. A Chinese character counts as two.
 func measureKey(key string) int {
 	length := 0
 	for _, character := range key {
 		length++
-		if isHan(character) {
+		if localized.IsHan(character) {
 			length++
 		}
 	}

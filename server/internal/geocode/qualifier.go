@@ -5,6 +5,7 @@ import (
 	"slices"
 
 	"ascent/internal/geo"
+	"ascent/internal/localized"
 )
 
 const (
@@ -49,7 +50,7 @@ func (i *Index) findQualifier(text phrase) (qualifier, bool) {
 	if len(places) == 0 && text.isOpen {
 		i.visitEntries(i.areas.find(key, true), len(key), match{}, addPlace)
 	}
-	if len(places) == 0 && len(text.words) <= maxMisspeltQualifierWords && !containsHan(key) {
+	if len(places) == 0 && len(text.words) <= maxMisspeltQualifierWords && !localized.ContainsHan(key) {
 		i.visitCorrections(i.areas.findCorrections(key), false, addPlace)
 	}
 	slices.SortStableFunc(places, func(a, b match) int { return cmp.Compare(b.score, a.score) })

@@ -3,6 +3,8 @@ package geocode
 import (
 	"cmp"
 	"slices"
+
+	"ascent/internal/localized"
 )
 
 const (
@@ -34,7 +36,7 @@ func (i *Index) listQualifiedReadings(text phrase) []reading {
 		places, found := i.findQualifier(leading)
 		// In English a leading "Hong Kong" is part of a name: "Hong Kong University" is not
 		// University Station.
-		return places, found && (len(places) > 0 || containsHan(leading.words[0]))
+		return places, found && (len(places) > 0 || localized.ContainsHan(leading.words[0]))
 	})
 	after := coverWithQualifiers(wordCount, func(from, to int) (qualifier, bool) {
 		return i.findQualifier(text.slice(wordCount-to, wordCount-from))
@@ -57,7 +59,7 @@ func (i *Index) listQualifiedReadings(text phrase) []reading {
 
 func (i *Index) newReading(subject phrase, leading, trailing []qualifier) reading {
 	penalty := float64(qualifiedPenalty)
-	if len(leading) > 0 && !containsHan(subject.words[0]) {
+	if len(leading) > 0 && !localized.ContainsHan(subject.words[0]) {
 		penalty += reversedOrderPenalty
 	}
 	return reading{subject, slices.Concat(leading, trailing), i.isAreaName(subject), penalty}

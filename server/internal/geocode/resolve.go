@@ -4,6 +4,7 @@ import (
 	"slices"
 
 	"ascent/internal/geo"
+	"ascent/internal/localized"
 )
 
 const (
@@ -46,7 +47,7 @@ func isObscureWord(best match, words []string) bool {
 func (i *Index) isEvidentTypo(words []string) bool {
 	return measureKey(joinKey(words)) >= minResolvedTypoLength && slices.ContainsFunc(words, func(word string) bool {
 		_, isKnown := i.vocabulary[word]
-		return !isKnown && abbreviations[word] == "" && isLetter(word) && !containsHan(word)
+		return !isKnown && abbreviations[word] == "" && isLetter(word) && !localized.ContainsHan(word)
 	})
 }
 

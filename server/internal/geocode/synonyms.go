@@ -109,7 +109,7 @@ func appendTypeWords(name string, tags osm.Tags) []string {
 			if strings.HasSuffix(name, word) {
 				return nil
 			}
-			if containsHan(word) == containsHan(name) {
+			if localized.ContainsHan(word) == localized.ContainsHan(name) {
 				forms = append(forms, name+" "+word)
 			}
 		}

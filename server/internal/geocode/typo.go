@@ -3,6 +3,8 @@ package geocode
 import (
 	"iter"
 	"unicode/utf8"
+
+	"ascent/internal/localized"
 )
 
 const (
@@ -15,7 +17,7 @@ const (
 )
 
 func canBeMisspeltPrefix(key string) bool {
-	if containsHan(key) {
+	if localized.ContainsHan(key) {
 		return utf8.RuneCountInString(key) >= minTypoPrefixHanCharacters
 	}
 	return len(key) >= minTypoPrefixLetters
@@ -49,7 +51,7 @@ func (t keyTable) findCorrections(key string) []correction {
 				tryEdit(subtree, offset, next+typed+afterNext)
 			}
 		}
-		for character, branch := range subtree.listBranches(offset, offset > 0 && containsHan(key)) {
+		for character, branch := range subtree.listBranches(offset, offset > 0 && localized.ContainsHan(key)) {
 			tryEdit(branch, offset+len(character), key[offset:])
 			if isLetter(typed) {
 				tryEdit(branch, offset+len(character), rest)
@@ -64,7 +66,7 @@ func (t keyTable) findCorrections(key string) []correction {
 func (t keyTable) dropFirstHanCharacters() []keyEntry {
 	var entries []keyEntry
 	for _, entry := range t {
-		if first, rest := cutFirstCharacter(entry.key); containsHan(first) {
+		if first, rest := cutFirstCharacter(entry.key); localized.ContainsHan(first) {
 			entry.key = rest
 			entries = append(entries, entry)
 		}
@@ -76,7 +78,7 @@ func (t keyTable) dropFirstHanCharacters() []keyEntry {
 // lacks its first character, and for the rest of key, whose first character is then wrong.
 func (t keyTable) findFirstHanCorrections(key string) []correction {
 	first, rest := cutFirstCharacter(key)
-	if !containsHan(first) || measureKey(key) < minTypoKeyLength {
+	if !localized.ContainsHan(first) || measureKey(key) < minTypoKeyLength {
 		return nil
 	}
 	return []correction{{len(key), t.narrow(0, key)}, {len(rest), t.narrow(0, rest)}}
