@@ -69,12 +69,16 @@ func (h *handlers) openUpload(c *gin.Context, maxBytes int64) (io.Reader, error)
 	if c.Request.ContentLength > maxBytes+multipartOverheadBytes {
 		return nil, errTooLarge
 	}
+	upload := h.newTransfer(c)
+	if err := upload.extendDeadlines(); err != nil {
+		return nil, errIncompleteBody
+	}
 	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxBytes+multipartOverheadBytes)
 	part, err := findFilePart(c.Request)
 	if err != nil {
 		return nil, apperror.Invalid("file", "required", "is required, as a part of a multipart/form-data body")
 	}
-	return uploadReader{transfer: h.newTransfer(c), part: http.MaxBytesReader(c.Writer, part, maxBytes), errTooLarge: errTooLarge}, nil
+	return uploadReader{transfer: upload, part: http.MaxBytesReader(c.Writer, part, maxBytes), errTooLarge: errTooLarge}, nil
 }
 
 func findFilePart(request *http.Request) (io.ReadCloser, error) {

@@ -42,9 +42,14 @@ func (s *Service) hashPassword(field, password string) (string, error) {
 func (s *Service) matchesPassword(hash, password string) bool {
 	// bcrypt ignores the bytes past its limit, so a longer password must not reach the real hash.
 	if hash == "" || len(password) > maxPasswordBytes {
-		hash = fmt.Sprintf("$2a$%02d$%s", s.options.PasswordCost, strings.Repeat(".", saltAndDigestLength))
+		hash = formatDummyHash(s.options.PasswordCost)
 	}
 	return bcrypt.CompareHashAndPassword([]byte(hash), []byte(password)) == nil
+}
+
+// formatDummyHash returns a well-formed bcrypt hash whose salt and digest are all zero bits.
+func formatDummyHash(cost int) string {
+	return fmt.Sprintf("$2a$%02d$%s", cost, strings.Repeat(".", saltAndDigestLength))
 }
 
 // ChangePassword ends every session of the account and returns a new one.

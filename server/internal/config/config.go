@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"net/url"
+	"reflect"
 	"slices"
 	"strings"
 
@@ -44,6 +45,10 @@ func LoadDatabase(environment []string) (Database, error) {
 // Load parses and checks environment, a list of NAME=value entries. An empty variable is unset.
 func Load(environment []string) (Config, error) {
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: env.ToMap(environment)})
+	if parseError, ok := errors.AsType[env.ParseError](err); ok {
+		field, _ := reflect.TypeFor[Config]().FieldByName(parseError.Name)
+		return Config{}, fmt.Errorf("parse %s: %w", field.Tag.Get("env"), parseError.Err)
+	}
 	if err != nil {
 		return Config{}, err
 	}

@@ -60,20 +60,30 @@ func (c *Client) Do(method, path string, body any) *Response {
 // Try is Do for a request that may lose its connection.
 func (c *Client) Try(method, path string, body any) (*Response, error) {
 	c.t.Helper()
-	request, err := http.NewRequestWithContext(c.t.Context(), method, c.URL+path, c.encodeBody(body))
-	require.NoError(c.t, err)
-	request.Header = c.Header.Clone()
-	received, err := c.HTTP.Do(request)
+	received, err := c.HTTP.Do(c.newRequest(method, path, body))
 	if err != nil {
 		return nil, err
 	}
+	return c.readResponse(received)
+}
+
+func (c *Client) newRequest(method, path string, body any) *http.Request {
+	c.t.Helper()
+	request, err := http.NewRequestWithContext(c.t.Context(), method, c.URL+path, c.encodeBody(body))
+	require.NoError(c.t, err)
+	request.Header = c.Header.Clone()
+	return request
+}
+
+func (c *Client) readResponse(received *http.Response) (*Response, error) {
+	c.t.Helper()
 	defer received.Body.Close()
 	data, err := io.ReadAll(received.Body)
 	if err != nil {
 		return nil, err
 	}
 	response := &Response{Status: received.StatusCode, Header: received.Header, Body: data, t: c.t}
-	checkAgainstSpecification(request, response)
+	checkAgainstSpecification(received.Request, response)
 	return response, nil
 }
 

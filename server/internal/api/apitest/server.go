@@ -4,8 +4,10 @@ package apitest
 
 import (
 	"context"
+	"io/fs"
 	"log/slog"
 	"net"
+	"os"
 	"sync"
 	"sync/atomic"
 	"testing"
@@ -116,4 +118,12 @@ func Listen(t *testing.T) net.Listener {
 	require.NoError(t, err)
 	t.Cleanup(func() { listener.Close() })
 	return listener
+}
+
+// ListFiles returns the names in a server's FILES_DIRECTORY, temporary files included.
+func ListFiles(t *testing.T, directory string) []string {
+	t.Helper()
+	names, err := fs.Glob(os.DirFS(directory), "*")
+	require.NoError(t, err)
+	return names
 }
