@@ -4,10 +4,12 @@ import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { selectNow } from '../store/deviceSlice';
 import {
   reconcileReminders,
+  reminderRemoved,
   removeDepartedReminders,
   selectReminders,
   selectShuttleContent,
 } from '../store/shuttleSlice';
+import { formatDepartureTime } from '../utils/departureText';
 import { getAlertTime, getReminderId } from '../utils/reminders';
 import { describeReminder, describeReminderChange } from '../utils/reminderText';
 import { useLocale } from './useLocale';
@@ -21,6 +23,7 @@ function useReminderReconciliation() {
   const dispatch = useDispatch();
   const showToast = useToast();
   const now = useSelector(selectNow);
+  const reminders = useSelector(selectReminders);
   const content = useSelector(selectShuttleContent, shallowEqual);
 
   useEffect(() => {
@@ -36,39 +39,44 @@ function useReminderReconciliation() {
           : locale.t('shuttle.reminderChanges.several', { changeCount: changes.length });
       showToast({ message });
     }
-  }, [content, locale, dispatch, showToast]);
+  }, [reminders, content, locale, dispatch, showToast]);
 }
 
-async function scheduleReminders({ notifications, clock }, reminders, locale) {
+async function cancelObsoleteNotifications(notifications, reminders) {
   const reminderIds = reminders.map(getReminderId);
   const obsoleteIds = (await notifications.listScheduledIds()).filter((id) => !reminderIds.includes(id));
   await Promise.all(obsoleteIds.map((id) => notifications.cancel(id)));
-  const pendingReminders = reminders.filter((reminder) => getAlertTime(reminder) > clock.getTime());
-  await Promise.all(
-    pendingReminders.map((reminder) =>
-      notifications.schedule({
-        ...describeReminder(reminder, locale),
-        id: getReminderId(reminder),
-        time: getAlertTime(reminder),
-        url: SHUTTLE_URL,
-      }),
-    ),
-  );
 }
 
 function useNotificationScheduling() {
-  const services = useServices();
+  const { clock, crashReporter, notifications } = useServices();
   const locale = useLocale();
+  const dispatch = useDispatch();
   const showToast = useToast();
   const reminders = useSelector(selectReminders);
   const lastUpdate = useRef(Promise.resolve());
 
   useEffect(() => {
+    async function scheduleNotification(reminder) {
+      const notification = { id: getReminderId(reminder), time: getAlertTime(reminder), url: SHUTTLE_URL };
+      try {
+        await notifications.schedule({ ...notification, ...describeReminder(reminder, locale) });
+      } catch {
+        const time = formatDepartureTime(reminder.departure);
+        dispatch(reminderRemoved(reminder));
+        showToast({ message: locale.t('shuttle.reminder.failed', { time }) });
+      }
+    }
+
+    async function updateNotifications() {
+      const pendingReminders = reminders.filter((reminder) => getAlertTime(reminder) > clock.getTime());
+      await Promise.all(pendingReminders.map(scheduleNotification));
+      await cancelObsoleteNotifications(notifications, reminders);
+    }
+
     // Updates run in sequence, so that a slow one cannot schedule what a later one has cancelled.
-    lastUpdate.current = lastUpdate.current
-      .then(() => scheduleReminders(services, reminders, locale))
-      .catch(() => showToast({ message: locale.t('shuttle.reminder.failed') }));
-  }, [reminders, locale, services, showToast]);
+    lastUpdate.current = lastUpdate.current.then(updateNotifications).catch(crashReporter.reportError);
+  }, [reminders, locale, clock, crashReporter, notifications, dispatch, showToast]);
 }
 
 /** Keeps the stored reminders true to the published content, and the phone's notifications equal to them. */

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import ComingSoon from '../components/ComingSoon';
 import ContentScreen from '../components/ContentScreen';
@@ -7,6 +8,7 @@ import IssueCard from '../components/publications/IssueCard';
 import Unavailable from '../components/Unavailable';
 import { useLocale } from '../hooks/useLocale';
 import { PUBLICATION_CONTENT_TYPES, usePeriodicals } from '../hooks/usePublications';
+import { selectOldestFetchTime } from '../store/contentSlice';
 import { layout } from '../styles/layout';
 import { spacing } from '../styles/metrics';
 
@@ -21,7 +23,8 @@ function renderEntry({ item }) {
 export default function IssueListScreen({ route }) {
   const { t, localize } = useLocale();
   const periodical = usePeriodicals().find(({ id }) => id === route.params.periodicalId);
-  const EmptyList = periodical ? ComingSoon : Unavailable;
+  const hasFetched = useSelector((state) => selectOldestFetchTime(state, ['periodicals']) !== null);
+  const EmptyList = hasFetched && !periodical ? Unavailable : ComingSoon;
   return (
     <ContentScreen
       title={periodical ? localize(periodical.title) : t('publications.title')}

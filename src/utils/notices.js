@@ -5,6 +5,10 @@ function isNoticeActive({ startsAt, endsAt }, time) {
   return (!startsAt || Date.parse(startsAt) <= time) && (!endsAt || time < Date.parse(endsAt));
 }
 
+export function isUrgentNotice(notice) {
+  return notice.severity !== 'info' || notice.suspendedLineIds.length > 0;
+}
+
 /** Returns the notices that apply at `time`, most severe first. */
 export function listActiveNotices(notices, time) {
   return notices

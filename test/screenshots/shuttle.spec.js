@@ -49,8 +49,12 @@ captureScreen(
     ...CONTENT_STATES,
     ...SERVICE_STATES,
     holiday: { time: '2027-03-27T11:55:00+08:00' },
-    scrolled: {
-      prepare: ({ page, t }) => page.getByText(t('shuttle.takeTrain')).scrollIntoViewIfNeeded(),
+    departures: {
+      prepare: ({ page, t }) =>
+        page
+          .getByText(t('shuttle.fullTimetable'))
+          .first()
+          .evaluate((element) => element.scrollIntoView({ block: 'end' })),
     },
     warning: {
       async setUp({ editor }) {

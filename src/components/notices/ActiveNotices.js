@@ -8,7 +8,8 @@ import NoticeBanner from './NoticeBanner';
 const selectActiveNotices = (state) =>
   listActiveNotices(selectContentItems(state, 'notices'), selectNow(state));
 
-export default function ActiveNotices() {
+/** A banner for each notice that applies now and passes `filter`. */
+export default function ActiveNotices({ filter = () => true }) {
   const notices = useSelector(selectActiveNotices, shallowEqual);
-  return notices.map((notice) => <NoticeBanner key={notice.id} notice={notice} />);
+  return notices.filter(filter).map((notice) => <NoticeBanner key={notice.id} notice={notice} />);
 }

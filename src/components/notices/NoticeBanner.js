@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useContent } from '../../hooks/useContent';
 import { useLocale } from '../../hooks/useLocale';
+import { isUrgentNotice } from '../../utils/notices';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import Button from '../Button';
@@ -28,7 +29,7 @@ export default function NoticeBanner({ notice }) {
   const title = localize(notice.title);
   const body = localize(notice.body);
   const isCollapsible = body.length > LONG_BODY_LENGTH;
-  useAnnouncement(isFocused && notice.severity !== 'info' ? title : null);
+  useAnnouncement(isFocused && isUrgentNotice(notice) ? title : null);
 
   return (
     <Banner {...(SEVERITY_STYLES[notice.severity] ?? SEVERITY_STYLES.info)} title={title}>
@@ -58,5 +59,5 @@ export default function NoticeBanner({ notice }) {
 
 const styles = StyleSheet.create({
   suspendedLines: { marginTop: 4 },
-  toggle: { alignSelf: 'flex-start' },
+  toggle: { alignSelf: 'flex-start', marginTop: -8, marginBottom: -10 },
 });

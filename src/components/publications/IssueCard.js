@@ -14,10 +14,11 @@ import Card from '../Card';
 import IconButton from '../IconButton';
 import ProgressBar from '../ProgressBar';
 import Touchable from '../Touchable';
+import CoverRow from './CoverRow';
 import IssueCover from './IssueCover';
 import IssueStatus from './IssueStatus';
 
-const COVER_WIDTH = 78;
+const COVER_WIDTH = 76;
 
 function TransferProgress({ issue, receivedBytes }) {
   const { t, localize } = useLocale();
@@ -39,25 +40,22 @@ function IssueSummary({ entry, transfer }) {
   const { t, localize } = useLocale();
   const { issue } = entry;
   return (
-    <>
-      <IssueCover issue={issue} style={styles.cover} />
-      <View style={styles.text}>
-        <AppText variant="subtitle">{localize(issue.title)}</AppText>
-        {transfer ? (
-          <TransferProgress issue={issue} receivedBytes={transfer.receivedBytes} />
-        ) : (
-          <>
-            <AppText variant="caption" style={styles.details}>
-              {joinDetails(
-                formatCalendarDate(issue.issueDate, 'monthYear', t),
-                formatFileSize(issue.sizeBytes),
-              )}
-            </AppText>
-            <IssueStatus entry={entry} />
-          </>
-        )}
-      </View>
-    </>
+    <CoverRow cover={<IssueCover coverUrl={issue.coverUrl} style={styles.cover} />}>
+      <AppText variant="subtitle">{localize(issue.title)}</AppText>
+      {transfer ? (
+        <TransferProgress issue={issue} receivedBytes={transfer.receivedBytes} />
+      ) : (
+        <>
+          <AppText variant="caption" style={styles.details}>
+            {joinDetails(
+              formatCalendarDate(issue.issueDate, 'monthYear', t),
+              formatFileSize(issue.sizeBytes),
+            )}
+          </AppText>
+          <IssueStatus entry={entry} />
+        </>
+      )}
+    </CoverRow>
   );
 }
 
@@ -74,11 +72,11 @@ export default function IssueCard({ entry }) {
     <Card style={layout.column}>
       <View style={styles.row}>
         {transfer ? (
-          <View style={styles.summary}>
+          <View style={layout.fill}>
             <IssueSummary entry={entry} transfer={transfer} />
           </View>
         ) : (
-          <Touchable onPress={() => (download ? openReader : startDownload)(issue.id)} style={styles.summary}>
+          <Touchable onPress={() => (download ? openReader : startDownload)(issue.id)} style={layout.fill}>
             <IssueSummary entry={entry} />
           </Touchable>
         )}
@@ -112,8 +110,6 @@ export default function IssueCard({ entry }) {
 
 const styles = StyleSheet.create({
   row: { ...layout.row, gap: spacing.small },
-  summary: { ...layout.row, flex: 1, flexWrap: 'wrap' },
   cover: { width: COVER_WIDTH },
-  text: { flex: 1 },
   details: { marginBottom: spacing.small },
 });

@@ -2,9 +2,9 @@ import { createThemedStyles } from '../../styles/createThemedStyles';
 import { radii } from '../../styles/metrics';
 import ServerImage from '../ServerImage';
 
-export default function IssueCover({ issue, style }) {
+export default function IssueCover({ coverUrl, style }) {
   const styles = useStyles();
-  return <ServerImage path={issue.coverUrl} fallbackIcon="book-outline" style={[styles.cover, style]} />;
+  return <ServerImage path={coverUrl} fallbackIcon="book-outline" style={[styles.cover, style]} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -3,27 +3,31 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../hooks/useLocale';
 import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/metrics';
 import { formatCalendarDate } from '../../utils/formatters';
 import AppText from '../AppText';
 import Badge from '../Badge';
 import Card from '../Card';
-import Icon from '../Icon';
-import IssueCover from './IssueCover';
-
-const COVER_COUNT = 3;
+import CoverRow from './CoverRow';
+import CoverStack from './CoverStack';
 
 export default function PeriodicalCard({ periodical: { id, title, entries } }) {
   const { t, localize } = useLocale();
   const navigation = useNavigation();
+  const latestIssue = entries[0]?.issue;
   const downloadCount = entries.filter((entry) => entry.download).length;
   return (
-    <Card onPress={() => navigation.navigate('IssueList', { periodicalId: id })} style={layout.column}>
-      <View style={layout.row}>
-        <View style={styles.heading}>
-          <AppText variant="headline" style={styles.title}>
-            {localize(title)}
-          </AppText>
-          <Badge label={t('publications.issueCount', { count: entries.length })} />
+    <Card onPress={() => navigation.navigate('IssueList', { periodicalId: id })}>
+      <CoverRow cover={<CoverStack coverUrls={entries.map(({ issue }) => issue.coverUrl)} />}>
+        <AppText variant="headline">{localize(title)}</AppText>
+        {latestIssue && (
+          <>
+            <AppText style={styles.latestTitle}>{localize(latestIssue.title)}</AppText>
+            <AppText variant="caption">{formatCalendarDate(latestIssue.issueDate, 'monthYear', t)}</AppText>
+          </>
+        )}
+        <View style={styles.badges}>
+          <Badge tone="primary" label={t('publications.issueCount', { count: entries.length })} />
           {downloadCount > 0 && (
             <Badge
               tone="success"
@@ -32,27 +36,12 @@ export default function PeriodicalCard({ periodical: { id, title, entries } }) {
             />
           )}
         </View>
-        <Icon name="chevron-forward" />
-      </View>
-      {entries.length > 0 && (
-        <View style={styles.covers}>
-          {entries.slice(0, COVER_COUNT).map(({ issue }) => (
-            <View key={issue.id} style={styles.coverColumn}>
-              <IssueCover issue={issue} />
-              <AppText variant="caption" maxFontSizeMultiplier={1.2}>
-                {formatCalendarDate(issue.issueDate, 'monthYear', t)}
-              </AppText>
-            </View>
-          ))}
-        </View>
-      )}
+      </CoverRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { ...layout.wrappingRow, flex: 1 },
-  title: { flexShrink: 1 },
-  covers: { flexDirection: 'row', columnGap: '3.5%' },
-  coverColumn: { width: '31%', gap: 6 },
+  latestTitle: { marginTop: 4 },
+  badges: { ...layout.wrappingRow, marginTop: spacing.gap },
 });

@@ -24,12 +24,13 @@ function DepartureCell({ departure, state, minWidth, onPress }) {
   const styles = useStyles();
   const time = formatDepartureTime(departure);
   const isOperating = state === 'next' || state === 'upcoming';
-  const Container = onPress && isOperating ? Touchable : View;
+  const handlePress = onPress && isOperating ? () => onPress(departure) : undefined;
+  const Container = handlePress ? Touchable : View;
   return (
     <Container
       accessible
       aria-label={t(`shuttle.departure.${state}`, { time })}
-      {...(Container === Touchable && { onPress: () => onPress(departure) })}
+      onPress={handlePress}
       style={[styles.cell, isOperating && styles.operating, { minWidth }]}
     >
       {state === 'next' && <GoldFill borderRadius={radii.tile} />}

@@ -30,5 +30,5 @@ export default function ReminderChanges() {
 }
 
 const styles = StyleSheet.create({
-  dismiss: { alignSelf: 'flex-start', marginTop: -6, marginBottom: -10 },
+  dismiss: { alignSelf: 'flex-start', justifyContent: 'flex-start', marginTop: -6, marginBottom: -10 },
 });

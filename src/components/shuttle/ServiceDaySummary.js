@@ -21,13 +21,15 @@ export default function ServiceDaySummary() {
   );
   const { dayType, holiday } = classifyDay(dayStart, useContent('holidays'));
   return (
-    <View style={layout.wrappingRow}>
-      <Badge
-        tone="primary"
-        icon="calendar-outline"
-        label={joinDetails(t(`shuttle.dayTypes.${dayType}`), localize(holiday?.name))}
-      />
-      {!isOnHongKongTime && <Badge icon="globe-outline" label={t('shuttle.hongKongTime')} />}
+    <View style={styles.summary}>
+      <View style={styles.badges}>
+        <Badge
+          tone="primary"
+          icon="calendar-outline"
+          label={joinDetails(t(`shuttle.dayTypes.${dayType}`), localize(holiday?.name))}
+        />
+        {!isOnHongKongTime && <Badge icon="globe-outline" label={t('shuttle.hongKongTime')} />}
+      </View>
       <AppText variant="caption" style={styles.updatedAt}>
         {t('shuttle.lastUpdated', { time: updatedAtText })}
       </AppText>
@@ -36,5 +38,7 @@ export default function ServiceDaySummary() {
 }
 
 const styles = StyleSheet.create({
-  updatedAt: { marginLeft: 'auto', flexShrink: 1 },
+  summary: { ...layout.wrappingRow, justifyContent: 'space-between' },
+  badges: { ...layout.wrappingRow, flexShrink: 1 },
+  updatedAt: { flexShrink: 1 },
 });

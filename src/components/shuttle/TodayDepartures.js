@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useLocale } from '../../hooks/useLocale';
 import { isSuspended, listDayDepartures } from '../../utils/departures';
+import AppText from '../AppText';
 import Button from '../Button';
 import DepartureGrid from './DepartureGrid';
 
@@ -37,6 +38,11 @@ export default function TodayDepartures({ schedule, status, onPressDeparture }) 
         getState={getDepartureState}
         onPressDeparture={onPressDeparture}
       />
+      {departures.some((departure) => getDepartureState(departure) === 'suspended') && (
+        <AppText variant="caption" color="error">
+          {t('shuttle.someSuspended')}
+        </AppText>
+      )}
       {hiddenCount > 0 && (
         <Button
           variant="text"

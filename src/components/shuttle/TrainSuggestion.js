@@ -3,8 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useContent } from '../../hooks/useContent';
 import { useLocale } from '../../hooks/useLocale';
 import { formatMinutes, joinDetails } from '../../utils/formatters';
-import ListGroup from '../ListGroup';
-import ListRow from '../ListRow';
+import RowCard from '../RowCard';
 
 /** Offers the nearest railway station, if one is published. */
 export default function TrainSuggestion() {
@@ -22,15 +21,13 @@ export default function TrainSuggestion() {
       t('shuttle.walk', { duration: formatMinutes(station.walkMinutes, t, width) }),
     );
   return (
-    <ListGroup>
-      <ListRow
-        icon="leaf-outline"
-        tone="success"
-        title={t('shuttle.takeTrain')}
-        subtitle={describeStation('short')}
-        aria-label={joinDetails(t('shuttle.takeTrain'), describeStation('spoken'))}
-        onPress={() => navigation.navigate('Transport', { mode: 'rail' })}
-      />
-    </ListGroup>
+    <RowCard
+      icon="leaf-outline"
+      tone="success"
+      title={t('shuttle.takeTrain')}
+      subtitle={describeStation('short')}
+      aria-label={joinDetails(t('shuttle.takeTrain'), describeStation('spoken'))}
+      onPress={() => navigation.navigate('Transport', { mode: 'rail' })}
+    />
   );
 }

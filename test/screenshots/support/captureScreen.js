@@ -8,11 +8,19 @@ import { OUTPUT_DIRECTORY, SAFE_AREA_INSETS, TEXT_SCALE, VARIANTS, VIEWPORT } fr
 const TIME_BY_THEME = { day: '2027-01-11T08:10:00+08:00', night: '2027-01-11T20:03:00+08:00' };
 const MAX_CAPTURE_COUNT = 6;
 
+/** react-native-web hard-codes the `fontScale` that layouts read from useWindowDimensions. */
+async function serveWithFontScale(route) {
+  const response = await route.fetch();
+  const body = (await response.text()).replaceAll('fontScale:1,', `fontScale:${TEXT_SCALE},`);
+  await route.fulfill({ response, body });
+}
+
 async function emulatePhone(page) {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
   if (TEXT_SCALE !== 1) {
     await page.addInitScript(scaleText, TEXT_SCALE);
+    await page.route('**/index-*.js', serveWithFontScale);
   }
 }
 
