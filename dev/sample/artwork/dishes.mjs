@@ -19,7 +19,9 @@ import {
 } from './svg.mjs';
 
 const WIDTH = 700;
-const HEIGHT = 420;
+const HEIGHT = 468;
+// Keeps the dishes inside the central band that a restaurant's card shows.
+const TOP_MARGIN = 24;
 const SHADOW = '#00000044';
 
 function drawTable(colours, body) {
@@ -27,7 +29,8 @@ function drawTable(colours, body) {
     WIDTH,
     HEIGHT,
     `${defineGradient('table', colours)}${drawRect(0, 0, WIDTH, HEIGHT, 'url(#table)')}
-    ${drawRepeated(14, (index) => drawRect(0, index * 30 + 14, WIDTH, 1, '#FFFFFF0A'))}${body}`,
+    ${drawRepeated(16, (index) => drawRect(0, index * 30 + 14, WIDTH, 1, '#FFFFFF0A'))}
+    ${translate(0, TOP_MARGIN, body)}`,
   );
 }
 
