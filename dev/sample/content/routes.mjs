@@ -2,7 +2,7 @@ import { createGateStep, createLiftBankStep, steps } from './steps.mjs';
 import { officeZones } from './tower.mjs';
 
 const NORTH_ENTRANCE = { en: 'North entrance', zh: '北門入口' };
-const MAIN_LOBBY = { en: 'Main lobby', zh: '正門大堂' };
+const MAIN_LOBBY = { en: 'Main lobby', zh: '主大堂' };
 
 /** Returns a route by escalator, with its step-free alternative. `listSteps` takes whether it is step-free. */
 function createRoutePair(title, startLabel, listSteps) {
@@ -70,7 +70,7 @@ export const routes = {
     stepFree: true,
   },
   mainLobby: {
-    title: { en: 'Main Lobby', zh: '正門大堂' },
+    title: { en: 'Main Lobby', zh: '主大堂' },
     startLabel: { en: 'Kowloon Station', zh: '九龍站' },
     steps: [steps.stationConcourse, steps.northDoors, steps.concierge],
     stepFree: true,

@@ -48,7 +48,7 @@ export const destinations = [
   { kind: 'observation', name: { en: 'Observation Deck', zh: '觀景台' }, level: 100, route: 'deck' },
   { kind: 'dining', name: { en: 'Dining Floor', zh: '餐飲樓層' }, level: 101, route: 'diningFromLobby' },
   { kind: 'parking', name: { en: 'Valet Parking', zh: '代客泊車' }, level: 1, route: 'valet' },
-  { kind: 'facility', name: { en: 'Main Lobby', zh: '正門大堂' }, level: 3, route: 'mainLobby' },
+  { kind: 'facility', name: { en: 'Main Lobby', zh: '主大堂' }, level: 3, route: 'mainLobby' },
   { kind: 'facility', name: { en: 'Gym', zh: '健身中心' }, level: 20, route: 'gym' },
   ...lobbyZones.map(({ name, levelFrom, route }) => ({ kind: 'lobby_zone', name, level: levelFrom, route })),
 ];
