@@ -10,6 +10,7 @@ import Touchable from './Touchable';
 
 /**
  * `options` is `[{value, label, spokenLabel?, icon?}]`. `isStacked` puts each icon above its label.
+ * An option's `renderContent(color)` replaces its icon and label.
  * Segments wrap onto further rows when large text does not fit on one.
  */
 export default function SegmentedControl({ label, options, value, onChange, isStacked = false }) {
@@ -38,10 +39,16 @@ export default function SegmentedControl({ label, options, value, onChange, isSt
             style={[styles.segment, isStacked && styles.stackedSegment, { minWidth }]}
           >
             {isSelected && <GoldFill borderRadius={radii.control} />}
-            {option.icon && <Icon name={option.icon} size={isStacked ? 19 : 17} color={color} />}
-            <AppText variant={isStacked ? 'badge' : 'strong'} color={color}>
-              {option.label}
-            </AppText>
+            {option.renderContent ? (
+              option.renderContent(color)
+            ) : (
+              <>
+                {option.icon && <Icon name={option.icon} size={isStacked ? 19 : 17} color={color} />}
+                <AppText variant={isStacked ? 'badge' : 'strong'} color={color}>
+                  {option.label}
+                </AppText>
+              </>
+            )}
           </Touchable>
         );
       })}

@@ -1,3 +1,5 @@
+import Color from 'color';
+
 import { dayPalette, nightPalette } from './palettes';
 
 const TEXT_COLORS = [
@@ -12,25 +14,14 @@ const TEXT_COLORS = [
 const SURFACES = ['background', 'surface', 'surfaceRaised', 'surfaceVariant'];
 const CONTAINERS = ['primaryContainer', 'successContainer', 'infoContainer', 'errorContainer'];
 
-function computeLuminance(hexColor) {
-  const [red, green, blue] = hexColor.match(/\w\w/g).map((hexByte) => {
-    const channel = parseInt(hexByte, 16) / 255;
-    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
-  });
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-
-function computeContrast(first, second) {
-  const luminances = [first, second].map((color) => computeLuminance(color) + 0.05);
-  return Math.max(...luminances) / Math.min(...luminances);
-}
-
 describe.each([
   ['day', dayPalette],
   ['night', nightPalette],
 ])('%s palette', (_, palette) => {
   const findLowContrast = (foreground, backgrounds, minimum) =>
-    backgrounds.filter((background) => computeContrast(palette[foreground], palette[background]) < minimum);
+    backgrounds.filter(
+      (background) => Color(palette[foreground]).contrast(Color(palette[background])) < minimum,
+    );
 
   test.each(TEXT_COLORS)('%s text reaches 4.5:1 on every surface and container', (color) => {
     expect(findLowContrast(color, [...SURFACES, ...CONTAINERS], 4.5)).toEqual([]);
