@@ -1,0 +1,20 @@
+import { DESTINATION_ICONS } from '../../../config/icons';
+import { useLocale } from '../../../hooks/useLocale';
+import SectionLabel from '../../SectionLabel';
+import EnumField from '../inputs/EnumField';
+import LevelField from '../inputs/LevelField';
+import LocalizedField from '../inputs/LocalizedField';
+import RouteField from '../inputs/RouteField';
+
+export default function DestinationFields() {
+  const { t } = useLocale();
+  return (
+    <>
+      <LocalizedField name="name" />
+      <SectionLabel>{t('editor.sections.details')}</SectionLabel>
+      <EnumField name="kind" icons={DESTINATION_ICONS} />
+      <LevelField />
+      <RouteField />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { useFormContext } from 'react-hook-form';
+
+import { useConfirm } from '../../../hooks/useConfirm';
+import { useLocale } from '../../../hooks/useLocale';
+import { useDeleteRecordMutation, useLazyListReferrersQuery } from '../../../services/editor/recordsApi';
+import { describeError } from '../../../utils/editor/errorMessages';
+import { getRecordLabel, joinLabels } from '../../../utils/editor/recordLabels';
+import BusyIconButton from './BusyIconButton';
+
+/** Asks first, naming the records that refer to `record`, then deletes it. */
+export default function DeleteRecordButton({ contentType, record, onDeleted }) {
+  const locale = useLocale();
+  const { t, localize } = locale;
+  const { setError } = useFormContext();
+  const confirm = useConfirm();
+  const [fetchReferrers, { isFetching }] = useLazyListReferrersQuery();
+  const [deleteRecord, { isLoading }] = useDeleteRecordMutation();
+  const target = { contentType, id: record.id };
+
+  async function deleteAfterConfirmation() {
+    const referrers = await fetchReferrers(target).unwrap();
+    const labelsById = new Map(referrers.map(({ recordId, label }) => [recordId, label]));
+    const names = joinLabels([...labelsById.values()], locale);
+    if (names && contentType === 'periodicals') {
+      setError('root', { message: t('editor.deletion.hasIssues', { names }) });
+      return;
+    }
+    const isConfirmed = await confirm({
+      title: t('editor.deletion.title', { name: localize(getRecordLabel(record)) }),
+      message: t(names ? 'editor.deletion.referredMessage' : 'editor.deletion.message', { names }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteRecord(target).unwrap();
+      onDeleted();
+    }
+  }
+
+  return (
+    <BusyIconButton
+      icon="trash-outline"
+      color="error"
+      label={t(`editor.types.${contentType}.delete`)}
+      isBusy={isFetching || isLoading}
+      onPress={() =>
+        deleteAfterConfirmation().catch((error) => setError('root', { message: describeError(error, t) }))
+      }
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { MAX_TEXT_LENGTH } from '../../../config/editorLimits';
+import { useBuilding } from '../../../hooks/useContent';
+import { useLocale } from '../../../hooks/useLocale';
+import { useServices } from '../../../hooks/useServices';
+import { layout } from '../../../styles/layout';
+import { radii } from '../../../styles/metrics';
+import AppText from '../../AppText';
+import Button from '../../Button';
+import PlaceSuggestions from '../../journey/PlaceSuggestions';
+import EditorSheet from '../EditorSheet';
+import OutlinedInput from './OutlinedInput';
+
+/** Two corners of the view over Victoria Harbour that the map opens at when nothing has a position yet. */
+const HARBOUR_BOUNDS = [
+  { lat: 22.285, lng: 114.15 },
+  { lat: 22.315, lng: 114.18 },
+];
+
+/** Picks a point by searching for a place, by tapping the map, or by one after the other. */
+export default function CoordinateSheet({ title, initialPoint, onSelect, onClose }) {
+  const { t } = useLocale();
+  const { MapView } = useServices();
+  const building = useBuilding();
+  const [query, setQuery] = useState('');
+  const [point, setPoint] = useState(initialPoint);
+  const [center, setCenter] = useState(initialPoint ?? building);
+  const isSearching = query.trim() !== '';
+
+  function selectPlace({ lat, lng }) {
+    Keyboard.dismiss();
+    setQuery('');
+    setPoint({ lat, lng });
+    setCenter({ lat, lng });
+  }
+
+  // The map is in the footer, because inside the sheet's scroll view it would not receive drags on Android.
+  const footer = !isSearching && (
+    <>
+      {MapView && (
+        <View style={styles.map}>
+          <MapView
+            markers={point ? [{ id: 'selection', kind: 'point', label: title, ...point }] : []}
+            focusPoints={center ? [center] : HARBOUR_BOUNDS}
+            onPressCoordinate={setPoint}
+            style={layout.fill}
+          />
+        </View>
+      )}
+      <AppText variant="caption">
+        {t(MapView ? 'editor.coordinates.tapHint' : 'editor.coordinates.noMap')}
+      </AppText>
+      <Button label={t('editor.coordinates.confirm')} disabled={!point} onPress={() => onSelect(point)} />
+    </>
+  );
+
+  return (
+    <EditorSheet title={title} onClose={onClose} footer={footer}>
+      <OutlinedInput
+        label={t('editor.coordinates.search')}
+        value={query}
+        onChangeText={setQuery}
+        maxLength={MAX_TEXT_LENGTH.standard}
+        autoCorrect={false}
+        returnKeyType="search"
+      />
+      {isSearching && <PlaceSuggestions query={query.trim()} onSelect={selectPlace} />}
+    </EditorSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { aspectRatio: 5 / 4, borderRadius: radii.card, overflow: 'hidden' },
+});

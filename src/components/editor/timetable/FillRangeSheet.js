@@ -1,0 +1,72 @@
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+
+import { useLocale } from '../../../hooks/useLocale';
+import { listTimesInRange, parseTime } from '../../../utils/editor/timetableTimes';
+import FormError from '../FormError';
+import FieldGroup from '../inputs/FieldGroup';
+import NumberInput from '../inputs/NumberInput';
+import TextField from '../inputs/TextField';
+import WrappingColumns from '../inputs/WrappingColumns';
+import AddTimesSheet from './AddTimesSheet';
+import { TIME_INPUT_PROPS } from './timeInputProps';
+
+const MAX_INTERVAL_MINUTES = 720;
+
+function listTimes({ first, last, interval }) {
+  const [firstTime, lastTime] = [first, last].map((text) => parseTime(text));
+  const isComplete = firstTime && lastTime && Number.isInteger(interval) && interval > 0;
+  return isComplete ? listTimesInRange(firstTime, lastTime, interval) : [];
+}
+
+export default function FillRangeSheet({ onAdd, ...sheetProps }) {
+  const { t } = useLocale();
+  const form = useForm({ defaultValues: { interval: 15, first: '', last: '' } });
+  const times = listTimes(useWatch({ control: form.control }));
+  const validateTime = (value) =>
+    Boolean(parseTime(value)) || t('editor.importErrors.invalid_time', { value });
+
+  function addTimes() {
+    if (times.length > 0) {
+      onAdd(times);
+    } else {
+      form.setError('root', { message: t('editor.timetable.rangeReversed') });
+    }
+  }
+
+  return (
+    <FormProvider {...form}>
+      <AddTimesSheet
+        title={t('editor.timetable.fill')}
+        times={times}
+        onSubmit={form.handleSubmit(addTimes)}
+        {...sheetProps}
+      >
+        <WrappingColumns>
+          <TextField
+            name="first"
+            label={t('editor.timetable.first')}
+            placeholder="08:00"
+            validate={validateTime}
+            {...TIME_INPUT_PROPS}
+          />
+          <TextField
+            name="last"
+            label={t('editor.timetable.last')}
+            placeholder="10:00"
+            validate={validateTime}
+            {...TIME_INPUT_PROPS}
+          />
+        </WrappingColumns>
+        <FieldGroup names={['interval']}>
+          <NumberInput
+            name="interval"
+            label={t('editor.timetable.interval')}
+            min={1}
+            max={MAX_INTERVAL_MINUTES}
+          />
+        </FieldGroup>
+        {times.length === 0 && <FormError />}
+      </AddTimesSheet>
+    </FormProvider>
+  );
+}

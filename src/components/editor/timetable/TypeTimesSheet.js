@@ -1,0 +1,40 @@
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+
+import { useLocale } from '../../../hooks/useLocale';
+import { parseTimeList } from '../../../utils/editor/timetableTimes';
+import TextField from '../inputs/TextField';
+import AddTimesSheet from './AddTimesSheet';
+import { TIME_INPUT_PROPS } from './timeInputProps';
+
+export default function TypeTimesSheet({ existingTimes, onAdd, ...sheetProps }) {
+  const { t } = useLocale();
+  const form = useForm({ defaultValues: { text: '' } });
+  const { times = [] } = parseTimeList(useWatch({ control: form.control, name: 'text' }), existingTimes);
+
+  function validateTimes(text) {
+    const { invalidText } = parseTimeList(text, existingTimes);
+    return !invalidText || t('editor.importErrors.invalid_time', { value: invalidText });
+  }
+
+  return (
+    <FormProvider {...form}>
+      <AddTimesSheet
+        title={t('editor.timetable.type')}
+        times={times}
+        onSubmit={form.handleSubmit(() => onAdd(times))}
+        {...sheetProps}
+      >
+        <TextField
+          name="text"
+          label={t('editor.timetable.times')}
+          placeholder="08:00, 08:30, 18:15"
+          validate={validateTimes}
+          lengthLimit={Infinity}
+          multiline
+          autoFocus
+          {...TIME_INPUT_PROPS}
+        />
+      </AddTimesSheet>
+    </FormProvider>
+  );
+}
