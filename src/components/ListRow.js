@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { spacing } from '../styles/metrics';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -22,10 +23,12 @@ export default function ListRow({
   style,
   ...containerProps
 }) {
+  const isTextLarge = useIsTextLarge();
   const Container = onPress ? Touchable : View;
   return (
     <Container onPress={onPress} style={[styles.row, style]} {...containerProps}>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {icon && !isTextLarge && <IconTile icon={icon} tone={tone} />}
+      {leading}
       <View style={styles.text}>
         <AppText variant="subtitle">{title}</AppText>
         {Boolean(subtitle) && <AppText variant="caption">{subtitle}</AppText>}

@@ -30,7 +30,7 @@ export default function Sheet({ title, onClose, footer, children }) {
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View onAccessibilityEscape={onClose} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
-            <AppText variant="headline" role="heading" style={layout.fill}>
+            <AppText variant="headline" role="heading" maxFontSizeMultiplier={1.5} style={layout.fill}>
               {title}
             </AppText>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { HIGHEST_LEVEL } from '../../config/tower';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useContent } from '../../hooks/useContent';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useLocale } from '../../hooks/useLocale';
 import { radii, sizes, spacing } from '../../styles/metrics';
 import { formatLevelRange } from '../../utils/formatters';
@@ -16,17 +17,22 @@ import ListRow from '../ListRow';
 export default function FactDetail({ fact }) {
   const { t, localize } = useLocale();
   const navigation = useNavigation();
+  // The selected label shows the same text, and a tall footer would hide the diagram.
+  const isTextLarge = useIsTextLarge();
   const routeParams = findRangeRouteParams(fact, useContent('lobby-zones'), useContent('destinations'));
   const levels = t('facts.levelsOfTotal', { levels: formatLevelRange(fact, t), total: HIGHEST_LEVEL });
   useAnnouncement(`${localize(fact.use)}. ${levels}`);
 
   return (
     <Card style={styles.card}>
-      <ListRow
-        leading={<View style={[styles.swatch, { backgroundColor: fact.colour }]} />}
-        title={localize(fact.use)}
-        subtitle={levels}
-      />
+      {!isTextLarge && (
+        <ListRow
+          leading={<View style={[styles.swatch, { backgroundColor: fact.colour }]} />}
+          title={localize(fact.use)}
+          subtitle={levels}
+          style={styles.summary}
+        />
+      )}
       {routeParams ? (
         <Button
           icon="footsteps"
@@ -45,6 +51,7 @@ export default function FactDetail({ fact }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, paddingTop: 4, paddingBottom: spacing.card },
+  card: { flex: 1, paddingVertical: spacing.gap, gap: spacing.small },
+  summary: { minHeight: 0, paddingVertical: 0 },
   swatch: { width: 10, height: sizes.iconTile, borderRadius: radii.badge },
 });

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { HIGHEST_LEVEL } from '../../config/tower';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useLocale } from '../../hooks/useLocale';
 import { sizes, spacing } from '../../styles/metrics';
 import { formatLevelRange } from '../../utils/formatters';
@@ -11,10 +12,9 @@ import AppText from '../AppText';
 import Card from '../Card';
 import TowerDrawing from '../TowerDrawing';
 
-const TOWER_WIDTH = 104;
-const CONNECTOR_WIDTH = 26;
+const WIDE_COLUMNS = { towerWidth: 104, labelLeft: 130 };
+const NARROW_COLUMNS = { towerWidth: 48, labelLeft: 60 };
 const MIN_HEIGHT = 440;
-const LABEL_LEFT = TOWER_WIDTH + CONNECTOR_WIDTH;
 
 const getMiddleLevel = ({ levelFrom, levelTo }) => (levelFrom + levelTo) / 2;
 
@@ -23,6 +23,7 @@ const getMiddleLevel = ({ levelFrom, levelTo }) => (levelFrom + levelTo) / 2;
  * labels, which keeps each near its band with no overlap at any text size.
  */
 export default function TowerDiagram({ facts, selectedFact, onSelect }) {
+  const columns = useIsTextLarge() ? NARROW_COLUMNS : WIDE_COLUMNS;
   const [height, setHeight] = useState(MIN_HEIGHT);
   const [labelBottoms, setLabelBottoms] = useState({});
   const sortedFacts = [...facts].sort((first, second) => getMiddleLevel(second) - getMiddleLevel(first));
@@ -41,14 +42,17 @@ export default function TowerDiagram({ facts, selectedFact, onSelect }) {
 
   return (
     <View style={styles.diagram} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      <Connectors facts={facts} labelBottoms={labelBottoms} height={height} />
+      <Connectors facts={facts} labelBottoms={labelBottoms} height={height} {...columns} />
       <Pressable aria-hidden tabIndex={-1} testID="tower" onPress={handleTowerPress} style={styles.tower}>
-        <TowerDrawing width={TOWER_WIDTH} height={height} bands={facts} />
+        <TowerDrawing width={columns.towerWidth} height={height} bands={facts} />
       </Pressable>
       {sortedFacts.map((fact, index) => (
         <View
           key={fact.id}
-          style={[styles.labelSlot, { flexGrow: middleLevels[index] - middleLevels[index + 1] }]}
+          style={[
+            styles.labelSlot,
+            { marginLeft: columns.labelLeft, flexGrow: middleLevels[index] - middleLevels[index + 1] },
+          ]}
           onLayout={({ nativeEvent }) => recordLabelBottom(fact.id, nativeEvent.layout)}
         >
           <FactLabel fact={fact} isSelected={fact === selectedFact} onPress={() => onSelect(fact)} />
@@ -59,15 +63,15 @@ export default function TowerDiagram({ facts, selectedFact, onSelect }) {
   );
 }
 
-function Connectors({ facts, labelBottoms, height }) {
+function Connectors({ facts, labelBottoms, height, towerWidth, labelLeft }) {
   return (
-    <Svg width={LABEL_LEFT} height={height} style={styles.tower} aria-hidden>
+    <Svg width={labelLeft} height={height} style={styles.tower} aria-hidden>
       {facts
         .filter((fact) => labelBottoms[fact.id])
         .map((fact) => {
           const bandY = getBandExtent(fact, height).middle;
           const labelY = labelBottoms[fact.id] - sizes.touchTarget / 2;
-          const path = `M ${TOWER_WIDTH / 2} ${bandY} H ${TOWER_WIDTH} L ${LABEL_LEFT} ${labelY}`;
+          const path = `M ${towerWidth / 2} ${bandY} H ${towerWidth} L ${labelLeft} ${labelY}`;
           return <Path key={fact.id} d={path} stroke={fact.colour} strokeWidth={1.5} fill="none" />;
         })}
     </Svg>
@@ -99,7 +103,7 @@ function FactLabel({ fact, isSelected, onPress }) {
 const styles = StyleSheet.create({
   diagram: { flexGrow: 1, minHeight: MIN_HEIGHT },
   tower: { position: 'absolute', top: 0, left: 0, pointerEvents: 'box-only' },
-  labelSlot: { marginLeft: LABEL_LEFT, paddingTop: 6, justifyContent: 'flex-end' },
+  labelSlot: { paddingTop: 6, justifyContent: 'flex-end' },
   label: {
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.gap,

@@ -69,7 +69,7 @@ export default function HomeHero() {
       </View>
       <View style={[styles.header, { paddingTop: insets.top + spacing.gap }]}>
         <View style={[layout.fill, styles.titles]}>
-          <AppText variant="label" color="onSurface">
+          <AppText variant="label" color="onSurface" maxFontSizeMultiplier={1.5}>
             {t(`home.greeting.${dayPeriod}`)}
           </AppText>
           <AppText variant="display" role="heading" maxFontSizeMultiplier={1.3} style={styles.name}>

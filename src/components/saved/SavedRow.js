@@ -4,6 +4,7 @@ import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 
 import { TRANSPORT_ICONS } from '../../config/icons';
 import { useContentRecord } from '../../hooks/useContent';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
 import { layout } from '../../styles/layout';
@@ -44,6 +45,7 @@ export default function SavedRow({ item, isFirst, isLast, isReordering, onMove, 
   const navigation = useNavigation();
   const startDrag = useReorderableDrag();
   const isDragged = useIsActive();
+  const isTextLarge = useIsTextLarge();
   const isRoute = item.refType === 'route';
   const record = useContentRecord(isRoute ? 'routes' : 'transport-points', item.refId);
   const description = describeItem(item, record, locale);
@@ -76,7 +78,7 @@ export default function SavedRow({ item, isFirst, isLast, isReordering, onMove, 
         style={layout.fill}
       />
       {isReordering ? (
-        <View style={styles.moveButtons}>
+        <View style={[styles.moveButtons, isTextLarge && styles.stackedButtons]}>
           <IconButton
             icon="arrow-up"
             label={t('saved.moveUp', { name })}
@@ -111,4 +113,5 @@ const styles = StyleSheet.create({
     gap: spacing.small,
   },
   moveButtons: { flexDirection: 'row', gap: 6 },
+  stackedButtons: { flexDirection: 'column' },
 });

@@ -5,7 +5,7 @@ export default {
   fieldLabel: 'Search the guide',
   hint: 'Try a level, a restaurant, a bus number or a magazine, in English or Chinese.',
   noResults: 'Nothing found for “{{query}}”',
-  placeholder: 'Level, place or line',
+  placeholder: 'Level or place',
   resultCount_one: '{{count}} result',
   resultCount_other: '{{count}} results',
   // Never shown: further words that find each kind of result.

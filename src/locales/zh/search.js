@@ -5,7 +5,7 @@ export default {
   fieldLabel: '搜尋指南',
   hint: '可用中文或英文搜尋樓層、餐廳、巴士路線或刊物。',
   noResults: '找不到「{{query}}」',
-  placeholder: '樓層、地點或路線',
+  placeholder: '樓層或地點',
   resultCount_one: '{{count}} 項結果',
   resultCount_other: '{{count}} 項結果',
   keywords: {
