@@ -3,10 +3,9 @@ import { useSelector } from 'react-redux';
 import { fetchDirections } from '../services/journeyApi';
 import { selectNow } from '../store/deviceSlice';
 import { selectPrefersStepFree } from '../store/settingsSlice';
+import { toHongKongTime } from '../utils/hongKongTime';
 import { toRequestEnd } from '../utils/trips';
 import { useLatestResponse } from './useLatestResponse';
-
-const MINUTE_MS = 60_000;
 
 /**
  * Fetches directions in one `mode` for `trip`, which is `{start, destination}` or null.
@@ -17,7 +16,7 @@ export function useDirections(trip, mode, rerouteStart) {
   // The next whole minute, so that no departure offered has already left, and the list renews each minute.
   const departAt = useSelector((state) =>
     mode === 'transit'
-      ? new Date((Math.floor(selectNow(state) / MINUTE_MS) + 1) * MINUTE_MS).toISOString()
+      ? toHongKongTime(selectNow(state)).startOf('minute').add(1, 'minute').format()
       : undefined,
   );
   const request = trip && {

@@ -42,7 +42,7 @@ export default function NavigateScreen({ route: { params } }) {
       title={locale.t('journey.title')}
       scene={createMapScene({ ...journey, building, place, fix: location.fix }, locale)}
       collapsedShare={journey.isGuiding ? SHEET_SHARES.guiding : SHEET_SHARES.planning}
-      isTyping={isTyping}
+      isHeldOpen={isTyping || journey.result.data?.reason === 'address_not_found'}
       hasDirections={journey.hasDirections}
       contentKey={JSON.stringify([
         form.trip,

@@ -22,14 +22,19 @@ export default function TransportScreen({ navigation, route: { params } }) {
   }));
 
   return (
-    <ContentScreen title={t('transport.title')} contentTypes={CONTENT_TYPES}>
-      <SegmentedControl
-        isStacked
-        label={t('transport.modeLabel')}
-        options={options}
-        value={mode}
-        onChange={(value) => navigation.setParams({ mode: value })}
-      />
+    <ContentScreen
+      title={t('transport.title')}
+      contentTypes={CONTENT_TYPES}
+      toolbar={
+        <SegmentedControl
+          isStacked
+          label={t('transport.modeLabel')}
+          options={options}
+          value={mode}
+          onChange={(value) => navigation.setParams({ mode: value })}
+        />
+      }
+    >
       {points.length === 0 && <ComingSoon icon={TRANSPORT_ICONS[mode]} />}
       {points.map((point) => (
         <TransportPointCard key={point.id} point={point} />

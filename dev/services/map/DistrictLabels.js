@@ -8,10 +8,10 @@ import { metersToPixels, toPixel } from './camera';
 
 const STREET_FONT_SIZE = 9;
 const DISTRICT_FONT_SIZE = 10;
+const MIN_LABEL_SPACING = 72;
 
-// Pixels per 100 m: streets are named above the first, districts between the second and the first.
+/** From this many pixels per 100 m, streets are named in place of districts. */
 const STREET_LABEL_ZOOM = 20;
-const DISTRICT_LABEL_ZOOM = 3;
 
 const districts = places.filter(({ tags }) => tags.place === 'suburb');
 const namedStreets = streets.filter(({ highway }) => ['primary', 'secondary'].includes(highway));
@@ -31,24 +31,35 @@ function findLongestSegment(street, camera) {
   return segments.reduce((longest, segment) => (segment.length > longest.length ? segment : longest));
 }
 
-export default function DistrictLabels({ camera, palette }) {
-  const { localize } = useLocale();
-  const zoom = metersToPixels(100, camera);
-  const streetLabels = namedStreets
+function listStreetLabels(camera, localize) {
+  return namedStreets
     .map((street) => ({ text: localize(street.name), ...findLongestSegment(street, camera) }))
     .filter(({ text, length }) => length > text.length * STREET_FONT_SIZE * 0.6);
-  const districtLabels = districts.map((district) => ({
+}
+
+function listDistrictLabels(camera, localize) {
+  return districts.map((district) => ({
     text: localize(district.name).toUpperCase(),
     ...toPixel(district, camera),
     angle: 0,
   }));
-  const isCloseUp = zoom >= STREET_LABEL_ZOOM;
-  if (zoom < DISTRICT_LABEL_ZOOM) {
-    return null;
-  }
+}
+
+function removeCrowdedLabels(labels) {
+  const isApart = (first, second) => Math.hypot(first.x - second.x, first.y - second.y) >= MIN_LABEL_SPACING;
+  return labels.reduce(
+    (kept, label) => (kept.every((other) => isApart(label, other)) ? [...kept, label] : kept),
+    [],
+  );
+}
+
+export default function DistrictLabels({ camera, palette }) {
+  const { localize } = useLocale();
+  const isCloseUp = metersToPixels(100, camera) >= STREET_LABEL_ZOOM;
+  const labels = isCloseUp ? listStreetLabels(camera, localize) : listDistrictLabels(camera, localize);
   return (
     <G fontFamily={FONT_FAMILY} fill={palette.label} textAnchor="middle">
-      {(isCloseUp ? streetLabels : districtLabels).map(({ text, x, y, angle }) => (
+      {removeCrowdedLabels(labels).map(({ text, x, y, angle }) => (
         <Text
           key={text}
           transform={`translate(${x} ${y}) rotate(${angle})`}

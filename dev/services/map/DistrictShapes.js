@@ -17,6 +17,7 @@ const MIN_STREET_WIDTH = 1.5;
 
 /** One repeating city block: its side, and its buildings as [x, y, width, height], in metres. */
 const BLOCK_SIZE_METERS = 170;
+const MIN_BLOCK_SIZE = 24;
 const BUILDINGS = [
   [6, 6, 62, 44],
   [78, 6, 36, 70],
@@ -46,7 +47,9 @@ export default function DistrictShapes({ camera, palette }) {
     ));
   return (
     <G strokeLinejoin="round" strokeLinecap="round">
-      <BuildingPattern camera={camera} palette={palette} />
+      {metersToPixels(BLOCK_SIZE_METERS, camera) >= MIN_BLOCK_SIZE && (
+        <BuildingPattern camera={camera} palette={palette} />
+      )}
       {drawAreas(waterAreas, palette.water)}
       {drawAreas(parkAreas, palette.park)}
       {[...streets].reverse().map((street, index) => (

@@ -6,7 +6,7 @@ import { createThemedStyles } from '../../styles/createThemedStyles';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/metrics';
 import { isRide } from '../../utils/itineraries';
-import { formatTripTime, nameTripEnd } from '../../utils/journeyFormatters';
+import { formatArrivalTime, formatTripTime, nameTripEnd } from '../../utils/journeyFormatters';
 import AppText from '../AppText';
 import LegDetails from './LegDetails';
 
@@ -22,9 +22,14 @@ export default function ItineraryTimeline({ legs, ends }) {
   return (
     <View>
       {legs.map((leg, index) => (
-        <TimelineRow key={index} name={nameStop(leg.from, ends.start)} time={leg.departAt} leg={leg} />
+        <TimelineRow
+          key={index}
+          name={nameStop(leg.from, ends.start)}
+          time={formatTripTime(leg.departAt)}
+          leg={leg}
+        />
       ))}
-      <TimelineRow name={nameStop(lastLeg.to, ends.destination)} time={lastLeg.arriveAt} />
+      <TimelineRow name={nameStop(lastLeg.to, ends.destination)} time={formatArrivalTime(lastLeg.arriveAt)} />
     </View>
   );
 }
@@ -45,7 +50,7 @@ function TimelineRow({ name, time, leg }) {
             {name}
           </AppText>
           <AppText variant="strong" isTabular>
-            {formatTripTime(time)}
+            {time}
           </AppText>
         </View>
         {leg && <LegDetails leg={leg} />}

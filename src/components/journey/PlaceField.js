@@ -47,7 +47,7 @@ export default function PlaceField({ form, resolvedPlace }) {
       placeholder={t(isFromTower ? 'journey.destinationPlaceholder' : 'journey.startPlaceholder')}
       value={draft ?? ''}
       autoFocus={draft !== null}
-      selectTextOnFocus
+      selectTextOnFocus={Boolean(place)}
       autoCorrect={false}
       enterKeyHint="search"
       maxLength={MAX_ADDRESS_LENGTH}

@@ -5,6 +5,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { selectNow } from '../../store/deviceSlice';
 import { selectPrefersStepFree } from '../../store/settingsSlice';
 import { joinDetails } from '../../utils/formatters';
+import { toHongKongTime } from '../../utils/hongKongTime';
 import {
   formatDistance,
   formatDuration,
@@ -17,15 +18,13 @@ import SavingBadge from './SavingBadge';
 import StepList from './StepList';
 import TripSummary from './TripSummary';
 
-const MINUTE_MS = 60_000;
-
 /** The figures and steps of a driving or walking `route`; with `progress`, of what is left of it. */
 export default function RouteDirections({ route, mode, progress, drivingRoute }) {
   const { t } = useLocale();
   const now = useSelector(selectNow);
   const isStepFree = useSelector(selectPrefersStepFree) && mode === 'walk';
   const { distanceMeters, durationSeconds } = progress ?? route;
-  const arrivalTime = formatTripTime(now + roundToMinutes(durationSeconds) * MINUTE_MS);
+  const arrivalTime = formatTripTime(toHongKongTime(now).add(roundToMinutes(durationSeconds), 'minutes'));
   useAnnouncement(
     joinDetails(
       formatDuration(route.durationSeconds, t, 'spoken'),

@@ -18,7 +18,7 @@ export default function TripCard({ form, resolvedPlace, indoorTarget }) {
   const placeField = <PlaceField form={form} resolvedPlace={resolvedPlace} />;
   const towerName = <TowerName indoorTarget={indoorTarget} />;
   return (
-    <Card style={styles.card}>
+    <Card isHighlighted={!form.place || form.draft !== null} style={styles.card}>
       <View style={layout.fill}>
         <View style={layout.row}>
           <Icon name="navigate-circle" color="info" />

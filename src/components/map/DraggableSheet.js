@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -9,7 +9,6 @@ import { useLocale } from '../../hooks/useLocale';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { layout } from '../../styles/layout';
 import { radii, sizes, spacing } from '../../styles/metrics';
-import ScrollBody from '../ScrollBody';
 import Touchable from '../Touchable';
 
 /** How far the handle's touch target reaches above the visible edge of the sheet. */
@@ -25,14 +24,12 @@ export default function DraggableSheet({
   isExpanded,
   isLocked,
   onExpandedChange,
-  contentKey,
   footer,
   children,
 }) {
   const { t } = useLocale();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const scrollRef = useRef(null);
   const restingHeight = isExpanded ? expandedHeight : collapsedHeight;
   const height = useSharedValue(restingHeight);
   const heightStyle = useAnimatedStyle(() => ({ height: height.get() }));
@@ -40,10 +37,6 @@ export default function DraggableSheet({
   useEffect(() => {
     height.set(withTiming(restingHeight));
   }, [height, restingHeight]);
-
-  useEffect(() => {
-    scrollRef.current.scrollTo({ y: 0, animated: false });
-  }, [contentKey]);
 
   const dragGesture = Gesture.Pan()
     .withTestId('sheet-drag')
@@ -75,7 +68,7 @@ export default function DraggableSheet({
           </Touchable>
         </View>
       </GestureDetector>
-      <ScrollBody ref={scrollRef}>{children}</ScrollBody>
+      {children}
       {footer && <View style={styles.footer}>{footer}</View>}
     </Animated.View>
   );

@@ -17,9 +17,16 @@ const HEADER_HEIGHT = sizes.headerButton + 2 * spacing.gap;
 
 /**
  * A full-bleed map under a sheet. `scene` is the map's `{markers, lines, focusPoints}`.
- * `collapsedShare` is the share of the window that the collapsed sheet covers; `isTyping` holds it expanded.
+ * `collapsedShare` is the share of the window that the collapsed sheet covers; `isHeldOpen` holds it expanded.
  */
-export default function SheetOverMap({ title, scene, collapsedShare, isTyping, contentKey, ...sheetProps }) {
+export default function SheetOverMap({
+  title,
+  scene,
+  collapsedShare,
+  isHeldOpen,
+  contentKey,
+  ...sheetProps
+}) {
   const { MapView } = useServices();
   const { t } = useLocale();
   const styles = useStyles();
@@ -65,10 +72,9 @@ export default function SheetOverMap({ title, scene, collapsedShare, isTyping, c
         <DraggableSheet
           collapsedHeight={collapsedHeight}
           expandedHeight={height - headerBottom + spacing.gap}
-          isExpanded={isExpanded || isTyping}
-          isLocked={isTyping}
+          isExpanded={isExpanded || isHeldOpen}
+          isLocked={isHeldOpen}
           onExpandedChange={setIsExpanded}
-          contentKey={contentKey}
           {...sheetProps}
         />
       </KeyboardAvoidingView>
