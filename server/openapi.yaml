@@ -20,6 +20,12 @@ paths:
           description: The content snapshot and the graphs are loaded. PostgreSQL may be down.
           content: { application/json: { schema: { $ref: '#/components/schemas/Health' } } }
         '503': { $ref: '#/components/responses/Error' }
+    head:
+      operationId: probeHealth
+      summary: The status of GET, for reachability checks
+      responses:
+        '200': { description: Ready. }
+        '503': { description: Still loading. }
 
   /content/{type}:
     parameters:
@@ -75,6 +81,12 @@ paths:
         '401': { $ref: '#/components/responses/Error' }
         '404': { $ref: '#/components/responses/Error' }
         '503': { $ref: '#/components/responses/Error' }
+    head:
+      operationId: getFileHeaders
+      summary: The status and headers of GET
+      security: [{}, { bearer: [] }]
+      responses:
+        default: { description: As for GET. }
 
   /navigate:
     post:
@@ -1167,7 +1179,7 @@ components:
         - `unsupported_format` The file is not in a format that can be imported.
         - `invalid_encoding` The text is not UTF-8.
         - `damaged_file` The file is damaged or truncated, or the row has an unclosed quotation mark.
-        - `table_too_large` The table has more than 5,000 rows or 100 columns.
+        - `table_too_large` The table has more than 5,000 rows, 100 columns or 50,000 cells.
         - `header_not_found` No header row names the day types, the day and time columns, or the date column.
         - `unknown_day_type` value is not a weekday, Saturday or Sunday/holiday label.
         - `missing_day_type` The time in value has no day type.

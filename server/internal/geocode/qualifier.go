@@ -26,10 +26,10 @@ const (
 )
 
 // territoryKeys name the whole territory, so they exclude no place.
-var territoryKeys = []string{"hongkong", "hongkongsar", "hksar", "sar", "china", "香港", "香港特别行政区", "中国"}
+var territoryKeys = []string{"hongkong", "hk", "hongkongsar", "hksar", "sar", "china", "香港", "香港特别行政区", "中国"}
 
 // regionKeys exclude no place if the extract is too small to hold the region.
-var regionKeys = []string{"kowloon", "newterritories", "hongkongisland", "九龙", "新界", "香港岛", "港岛"}
+var regionKeys = []string{"kowloon", "newterritories", "nt", "hongkongisland", "九龙", "新界", "香港岛", "港岛"}
 
 // qualifier is a part of a query that says where the place is, as "Mong Kok" does in "Starbucks,
 // Mong Kok". It holds each place that the part may mean. Empty, it fits any place.

@@ -60,38 +60,33 @@ func compileAlternatives(patterns ...string) *regexp.Regexp {
 	return regexp.MustCompile(` (?:(?:` + strings.Join(patterns, "|") + `) )+`)
 }
 
-// rewrite is a form of a query to search for.
-type rewrite struct {
-	phrase
-	// isLossy is true if words were dropped that may have named the place itself.
-	isLossy bool
-}
-
 // listRewrites returns query as typed, and then with ever more dropped: its flat and floor, its
-// block, all but its street address, and its first comma-separated parts.
-func listRewrites(query string) []rewrite {
-	words := splitWords(query)
-	if len(words) > maxQueryWords {
-		return nil
-	}
-	var rewrites []rewrite
-	addRewrite := func(text string, isLossy bool) {
-		words := strings.Fields(text)
-		isRepeat := slices.ContainsFunc(rewrites, func(earlier rewrite) bool { return slices.Equal(earlier.words, words) })
-		if len(words) > 0 && !isRepeat {
-			rewrites = append(rewrites, rewrite{phrase{words: words, isOpen: true}, isLossy})
-		}
-	}
-	asTyped := joinPadded(words)
+// block, and all but its street address.
+func listRewrites(query string) []phrase {
+	asTyped := " " + strings.Join(splitWords(query), " ") + " "
 	withoutUnit := unitPattern.ReplaceAllString(asTyped, " ")
 	withoutBlock := blockPattern.ReplaceAllString(withoutUnit, " ")
-	for _, text := range []string{asTyped, withoutUnit, withoutBlock, findStreetAddress(withoutBlock)} {
-		addRewrite(text, false)
-	}
-	for _, separator := range segmentPattern.FindAllStringIndex(query, maxDroppedSegments) {
-		addRewrite(joinPadded(splitWords(query[separator[1]:])), true)
+	var rewrites []phrase
+	for _, text := range slices.Compact([]string{asTyped, withoutUnit, withoutBlock, findStreetAddress(withoutBlock)}) {
+		rewrites = appendPhrase(rewrites, strings.Fields(text))
 	}
 	return rewrites
+}
+
+// listTails returns what follows each of the first commas of query.
+func listTails(query string) []phrase {
+	var tails []phrase
+	for _, separator := range segmentPattern.FindAllStringIndex(query, maxDroppedSegments) {
+		tails = appendPhrase(tails, splitWords(query[separator[1]:]))
+	}
+	return tails
+}
+
+func appendPhrase(phrases []phrase, words []string) []phrase {
+	if len(words) == 0 || len(words) > maxQueryWords {
+		return phrases
+	}
+	return append(phrases, phrase{words: words, isOpen: true})
 }
 
 // findStreetAddress cuts the names of a company and a building from text. They precede the house
@@ -99,12 +94,8 @@ func listRewrites(query string) []rewrite {
 func findStreetAddress(text string) string {
 	for _, pattern := range []*regexp.Regexp{chineseAddressPattern, englishAddressPattern} {
 		if parts := pattern.FindStringSubmatch(text); parts != nil {
-			return parts[1]
+			return " " + strings.TrimSpace(parts[1]) + " "
 		}
 	}
 	return ""
-}
-
-func joinPadded(words []string) string {
-	return " " + strings.Join(words, " ") + " "
 }

@@ -22,6 +22,11 @@ func (r ranking) hasWholeName() bool {
 	return len(r) > 0 && !r[0].isPartial
 }
 
+// hasExactName reports whether the best match is a whole name that needed no correction.
+func (r ranking) hasExactName() bool {
+	return r.hasWholeName() && !r[0].hasTypo
+}
+
 // add inserts candidate, keeping the better of two matches for one place.
 func (r *ranking) add(candidate match) {
 	if !r.admits(candidate.score) {

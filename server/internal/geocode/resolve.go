@@ -20,7 +20,7 @@ const (
 // district, whose centre may be a hill or the sea.
 func (i *Index) Resolve(query string) (Place, bool) {
 	result := i.findBestAttempt(query)
-	if len(result.matches) == 0 || result.isLossy {
+	if len(result.matches) == 0 {
 		return Place{}, false
 	}
 	best := result.matches[0]

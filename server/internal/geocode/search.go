@@ -8,8 +8,12 @@ import (
 
 // Search returns up to limit suggestions for query, best first. The query may be unfinished.
 func (i *Index) Search(query string, limit int) []Place {
+	matches := i.findBestAttempt(query).matches
+	if len(matches) == 0 {
+		matches = i.findSurroundings(query)
+	}
 	places := []Place{}
-	for _, found := range i.findBestAttempt(query).matches {
+	for _, found := range matches {
 		if len(places) >= limit {
 			break
 		}
@@ -20,9 +24,9 @@ func (i *Index) Search(query string, limit int) []Place {
 	return places
 }
 
-// attempt is the search for one rewrite of a query.
+// attempt is the search for one form of a query.
 type attempt struct {
-	rewrite
+	phrase
 	readings []reading
 	matches  ranking
 }
@@ -31,18 +35,15 @@ type attempt struct {
 // that, the first that does so with a correction; failing that, the first that matches at all.
 func (i *Index) findBestAttempt(query string) attempt {
 	var attempts []attempt
-	for _, rewritten := range listRewrites(query) {
-		current := i.attemptAsSpelt(rewritten)
-		if current.matches.hasWholeName() && !current.matches[0].hasTypo && !current.isLossy {
+	for _, rewrite := range listRewrites(query) {
+		current := i.attemptAsSpelt(rewrite)
+		if current.matches.hasExactName() {
 			return current
 		}
 		attempts = append(attempts, current)
 	}
 	var fallback attempt
 	for _, current := range attempts {
-		if current.isLossy && len(fallback.matches) > 0 {
-			break
-		}
 		current.matches = collectMatches(current.matches, current.readings, i.matchApproximateName)
 		if current.matches.hasWholeName() {
 			return current
@@ -54,15 +55,26 @@ func (i *Index) findBestAttempt(query string) attempt {
 	return fallback
 }
 
-// attemptAsSpelt tries rewritten as one name and, unless it is one, as a name with qualifiers.
-func (i *Index) attemptAsSpelt(rewritten rewrite) attempt {
-	readings := []reading{{subject: rewritten.phrase}}
+// findSurroundings returns the places that query names after its first commas. They are worth
+// suggesting when the extract lacks the place itself, as with "Acme Ltd, Langham Place".
+func (i *Index) findSurroundings(query string) ranking {
+	for _, tail := range listTails(query) {
+		if matches := i.attemptAsSpelt(tail).matches; matches.hasExactName() && !isObscureWord(matches[0], tail.words) {
+			return matches
+		}
+	}
+	return nil
+}
+
+// attemptAsSpelt tries text as one name and, unless it is one, as a name with qualifiers.
+func (i *Index) attemptAsSpelt(text phrase) attempt {
+	readings := []reading{{subject: text}}
 	matches := collectMatches(nil, readings, i.matchName)
 	if !matches.hasWholeName() {
-		readings = append(readings, i.listQualifiedReadings(rewritten.phrase)...)
+		readings = append(readings, i.listQualifiedReadings(text)...)
 		matches = collectMatches(matches, readings[1:], i.matchName)
 	}
-	return attempt{rewritten, readings, matches}
+	return attempt{text, readings, matches}
 }
 
 // collectMatches adds to matches what matchNames finds for each of readings.

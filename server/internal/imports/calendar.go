@@ -10,6 +10,8 @@ import (
 	"unicode/utf8"
 
 	ics "github.com/arran4/golang-ical"
+
+	"ascent/internal/hongkong"
 )
 
 const dayDuration = 24 * time.Hour
@@ -131,7 +133,7 @@ func (e event) findEnd(start time.Time) (time.Time, bool) {
 func parseCalendarTime(value string) (time.Time, bool) {
 	const localLayout = "20060102T150405"
 	if instant, err := time.Parse(localLayout+"Z", value); err == nil {
-		value = instant.In(hongKongZone).Format(localLayout)
+		value = instant.In(hongkong.Location).Format(localLayout)
 	}
 	if local, err := time.Parse(localLayout, value); err == nil {
 		return local, isDate(local.Format(time.DateOnly))

@@ -7,6 +7,8 @@ import (
 	"time"
 
 	"github.com/xuri/excelize/v2"
+
+	"ascent/internal/hongkong"
 )
 
 // Years outside this range are typing errors.
@@ -16,9 +18,6 @@ const (
 )
 
 const serialDigitCount = 5
-
-// hongKongZone has had no daylight saving time since 1979.
-var hongKongZone = time.FixedZone("HKT", 8*60*60)
 
 // dateLayouts read a date whose parts are separated by single spaces. One that starts with a
 // four-digit year is year, month, day. Any other numeric date is day, month, year.
@@ -40,7 +39,7 @@ var (
 // parseDate returns midnight UTC on a date such as "2027-03-26", "26/3/2027" or "2027年3月26日".
 func parseDate(text string) (time.Time, bool) {
 	if instant, err := time.Parse(time.RFC3339, text); err == nil {
-		text = instant.In(hongKongZone).Format(time.DateOnly)
+		text = instant.In(hongkong.Location).Format(time.DateOnly)
 	}
 	// A date cell that has lost its format shows the spreadsheet's count of days.
 	if serial, err := strconv.Atoi(text); err == nil && len(text) == serialDigitCount {

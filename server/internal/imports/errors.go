@@ -14,6 +14,7 @@ const (
 
 	maxRowCount    = 5000
 	maxColumnCount = 100
+	maxCellCount   = 50_000
 	maxErrorCount  = 50
 	maxValueLength = 100
 )
@@ -51,7 +52,7 @@ var causes = map[Code]string{
 	CodeUnsupportedFormat:  "unsupported file format; save as .xlsx or CSV UTF-8",
 	CodeInvalidEncoding:    "the text is not valid UTF-8; save as CSV UTF-8",
 	CodeDamagedFile:        "the file is malformed or truncated, or has an unbalanced quotation mark",
-	CodeTableTooLarge:      fmt.Sprintf("the table exceeds %d rows or %d columns", maxRowCount, maxColumnCount),
+	CodeTableTooLarge:      fmt.Sprintf("the table exceeds %d rows, %d columns or %d cells", maxRowCount, maxColumnCount, maxCellCount),
 	CodeHeaderNotFound:     "no header row; a timetable needs day types or Day and Time columns, a holiday list a Date column",
 	CodeUnknownDayType:     "not a day type; expected Monday to Friday, Saturday, or Sunday and holidays",
 	CodeMissingDayType:     "the time has no day type",

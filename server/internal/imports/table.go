@@ -21,6 +21,8 @@ type row struct {
 type sheet struct {
 	name string
 	rows []row
+	// cellCount includes the cells of the earlier sheets of the file.
+	cellCount int
 }
 
 // zeroWidthJoiner is invisible but part of an emoji.
@@ -54,7 +56,8 @@ func (s *sheet) addRow(number int, cells []string) error {
 	if len(cells) == 0 {
 		return nil
 	}
-	if len(cells) > maxColumnCount || len(s.rows) == maxRowCount {
+	s.cellCount += len(cells)
+	if len(cells) > maxColumnCount || len(s.rows) == maxRowCount || s.cellCount > maxCellCount {
 		return newError(0, CodeTableTooLarge, "")
 	}
 	s.rows = append(s.rows, row{number: number, cells: slices.Clone(cells)})

@@ -109,6 +109,7 @@ func TestTimetableFaults(t *testing.T) {
 		"PDF":                       {"%PDF-1.7\n", fault{0, CodeUnsupportedFormat, ""}},
 		"xls":                       {"\xd0\xcf\x11\xe0\xa1\xb1", fault{0, CodeUnsupportedFormat, ""}},
 		"too many rows":             {"Weekday\n" + strings.Repeat("08:00\n", maxRowCount), fault{0, CodeTableTooLarge, ""}},
+		"too many cells":            {strings.Repeat(strings.Repeat("x,", maxColumnCount)+"\n", maxCellCount/maxColumnCount+1), fault{0, CodeTableTooLarge, ""}},
 		"too many columns":          {"Weekday" + strings.Repeat(",08:00", maxColumnCount), fault{0, CodeTableTooLarge, ""}},
 	} {
 		t.Run(name, func(t *testing.T) {

@@ -82,21 +82,22 @@ func checkArchive(data []byte) error {
 
 func (w workbook) readVisibleSheets() ([]sheet, error) {
 	var sheets []sheet
+	cellCount := 0
 	for _, name := range w.file.GetSheetList() {
 		if isVisible, _ := w.file.GetSheetVisible(name); !isVisible {
 			continue
 		}
-		table, err := w.readSheet(name)
+		table, err := w.readSheet(name, cellCount)
 		if err != nil {
 			return nil, err
 		}
-		sheets = append(sheets, table)
+		sheets, cellCount = append(sheets, table), table.cellCount
 	}
 	return sheets, nil
 }
 
 // readSheet streams the sheet twice in step, for each cell's stored value and its displayed text.
-func (w workbook) readSheet(name string) (sheet, error) {
+func (w workbook) readSheet(name string, earlierCellCount int) (sheet, error) {
 	storedRows, storedErr := w.file.Rows(name)
 	displayedRows, displayedErr := w.file.Rows(name)
 	if err := cmp.Or(storedErr, displayedErr); err != nil {
@@ -105,15 +106,15 @@ func (w workbook) readSheet(name string) (sheet, error) {
 	defer storedRows.Close()
 	defer displayedRows.Close()
 
-	table := sheet{name: name}
+	table := sheet{name: name, cellCount: earlierCellCount}
 	for number := 1; storedRows.Next() && displayedRows.Next(); number++ {
 		cells, storedErr := storedRows.Columns(excelize.Options{RawCellValue: true})
+		if len(cells) > maxColumnCount {
+			return sheet{}, newError(0, CodeTableTooLarge, "")
+		}
 		displayed, displayedErr := displayedRows.Columns()
 		if err := cmp.Or(storedErr, displayedErr); err != nil {
 			return sheet{}, err
-		}
-		if len(cells) > maxColumnCount {
-			return sheet{}, newError(0, CodeTableTooLarge, "")
 		}
 		for column := range min(len(cells), len(displayed)) {
 			cells[column] = w.formatCell(cells[column], displayed[column])
