@@ -53,3 +53,9 @@ test('a level is shared as a QR code and a link', async () => {
     `How to get to Level 55: ${TEST_API_URL}/guide/levels/55`,
   );
 });
+
+test('a link opened offline before the first fetch does not claim that the route is gone', async () => {
+  await launchApp({ path: 'guide/routes/route-low', isOnline: false });
+
+  expect(screen.getByText('Information coming soon')).toBeVisible();
+});

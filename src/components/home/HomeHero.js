@@ -23,7 +23,7 @@ const DEFAULT_ARTWORK = {
 const ARTWORK_ASPECT_RATIO = 780 / 860;
 
 /** The share of the artwork's height above the first card; the rest fades out behind the cards. */
-const UNCOVERED_FRACTION = 0.74;
+const UNCOVERED_FRACTION = 0.68;
 
 export default function HomeHero() {
   const { t, localize } = useLocale();
