@@ -1,6 +1,7 @@
 package api
 
 import (
+	"encoding/json"
 	"net/http"
 	"strings"
 	"time"
@@ -49,11 +50,19 @@ func (h *handlers) navigate(c *gin.Context) error {
 		return err
 	}
 	if trip.Mode == navigation.Transit {
-		c.JSON(http.StatusOK, h.Navigation.PlanItineraries(trip))
-	} else {
-		c.JSON(http.StatusOK, h.Navigation.FindRoute(trip))
+		return writeUnchunkedJSON(c, h.Navigation.PlanItineraries(trip))
 	}
-	return nil
+	return writeUnchunkedJSON(c, h.Navigation.FindRoute(trip))
+}
+
+// writeUnchunkedJSON sends body with a Content-Length. c.JSON sends a body of this size in chunks,
+// which takes one more write to the socket.
+func writeUnchunkedJSON(c *gin.Context, body any) error {
+	data, err := json.Marshal(body)
+	if err == nil {
+		c.Data(http.StatusOK, "application/json; charset=utf-8", data)
+	}
+	return err
 }
 
 func (r navigateRequest) toTrip(now time.Time) (trip navigation.Trip, err error) {

@@ -26,9 +26,9 @@ var towerDistrict = extracttest.Draw(100, `
 
 var towerEnd = apitest.Object{"tower": true}
 
-func startWithTower(t *testing.T, changes ...apitest.Option) (server *apitest.Server, editor *apitest.Client, building apitest.Object) {
+func startWithTower(t *testing.T) (server *apitest.Server, editor *apitest.Client, building apitest.Object) {
 	t.Helper()
-	server = apitest.Start(t, append(changes, func(options *app.Options) { options.Config.OSMFile = towerDistrict.WriteFile(t) })...)
+	server = apitest.Start(t, func(options *app.Options) { options.Config.OSMFile = towerDistrict.WriteFile(t) })
 	editor = server.SignInAdmin()
 	building = editor.CreatePublished("building", apitest.Fixture("building").
 		With("driveEntrance", towerDistrict.Point('D')).With("walkEntrance", towerDistrict.Point('W')))

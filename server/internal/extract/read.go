@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"io"
 	"os"
 	"runtime"
 	"slices"
@@ -13,6 +12,12 @@ import (
 	"github.com/paulmach/osm"
 	"github.com/paulmach/osm/osmpbf"
 	"github.com/paulmach/osm/osmxml"
+)
+
+// These only size the list of nodes in advance, which saves copying it as it grows.
+const (
+	pbfBytesPerNode = 10
+	maxNodeCapacity = 8 << 20
 )
 
 var errNoStreets = errors.New("no way has a highway tag: the file is empty, truncated or not an OpenStreetMap extract")
@@ -37,24 +42,29 @@ func readFile(ctx context.Context, path string) (*Extract, error) {
 	case strings.HasSuffix(lowerPath, ".pbf"):
 		return readPBF(ctx, file)
 	case strings.HasSuffix(lowerPath, ".osm"):
-		return scanObjects(osmxml.New(ctx, file))
+		return scanObjects(osmxml.New(ctx, file), 0)
 	default:
 		return nil, errors.New("the file name must end in .osm.pbf or .osm")
 	}
 }
 
-func readPBF(ctx context.Context, reader io.Reader) (*Extract, error) {
-	result, err := scanObjects(osmpbf.New(ctx, reader, runtime.GOMAXPROCS(0)))
+func readPBF(ctx context.Context, file *os.File) (*Extract, error) {
+	info, err := file.Stat()
+	if err != nil {
+		return nil, err
+	}
+	nodeCapacity := min(info.Size()/pbfBytesPerNode, maxNodeCapacity)
+	result, err := scanObjects(osmpbf.New(ctx, file, runtime.GOMAXPROCS(0)), nodeCapacity)
 	if err != nil {
 		return nil, err
 	}
 	return result, checkLastBlock(result)
 }
 
-func scanObjects(scanner osm.Scanner) (*Extract, error) {
+func scanObjects(scanner osm.Scanner, nodeCapacity int64) (*Extract, error) {
 	defer scanner.Close()
 
-	result := &Extract{}
+	result := &Extract{locations: make([]location, 0, nodeCapacity)}
 	for scanner.Scan() {
 		result.add(scanner.Object())
 	}

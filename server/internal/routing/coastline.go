@@ -14,9 +14,12 @@ const (
 	maxPierMeters = 250
 )
 
-// coastline holds the straight pieces of the natural=coastline ways.
+// piecesPerStretch is how many straight pieces of coastline share one entry of the index.
+const piecesPerStretch = 16
+
+// coastline holds the natural=coastline ways, cut into short stretches.
 type coastline struct {
-	pieces spatialIndex[[2]geo.FixedPoint]
+	stretches spatialIndex[[]geo.FixedPoint]
 }
 
 func newCoastline(source *extract.Extract) *coastline {
@@ -26,10 +29,13 @@ func newCoastline(source *extract.Extract) *coastline {
 		if way.Tags.Find("natural") != "coastline" {
 			continue
 		}
-		points := source.ListWayPoints(way)
-		for index := 1; index < len(points); index++ {
-			piece := [2]geo.FixedPoint{points[index-1].Fixed(), points[index].Fixed()}
-			coast.pieces.insert(piece[:], piece)
+		line := make([]geo.FixedPoint, 0, len(way.NodeIDs))
+		for _, point := range source.ListWayPoints(way) {
+			line = append(line, point.Fixed())
+		}
+		for start := 0; start < len(line)-1; start += piecesPerStretch {
+			stretch := line[start:min(start+piecesPerStretch+1, len(line))]
+			coast.stretches.insert(stretch, stretch)
 		}
 	}
 	return coast
@@ -42,10 +48,12 @@ func (c *coastline) separates(local plane, target geo.FixedPoint) bool {
 	lengthMeters := geo.DistanceMeters(local.origin, target.Point())
 
 	crossingCount, isFarFromShore := 0, false
-	c.pieces.visit(newLineBox([]geo.FixedPoint{local.origin.Fixed(), target}), func(piece [2]geo.FixedPoint) {
-		if share, crosses := findCrossing(end, local.project(piece[0]), local.project(piece[1])); crosses {
-			crossingCount++
-			isFarFromShore = share*lengthMeters > maxPierMeters
+	c.stretches.visit(newLineBox([]geo.FixedPoint{local.origin.Fixed(), target}), func(stretch []geo.FixedPoint) {
+		for index := 1; index < len(stretch); index++ {
+			if share, crosses := findCrossing(end, local.project(stretch[index-1]), local.project(stretch[index])); crosses {
+				crossingCount++
+				isFarFromShore = share*lengthMeters > maxPierMeters
+			}
 		}
 	})
 	return crossingCount > 1 || isFarFromShore

@@ -1,9 +1,7 @@
 package routing
 
 import (
-	"iter"
 	"math"
-	"slices"
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/planar"
@@ -76,19 +74,12 @@ func measureLength(line []geo.FixedPoint) float64 {
 	return meters
 }
 
-// measureEndHeadings returns the compass degrees in which line leaves its first and its last point.
-func measureEndHeadings(line []geo.FixedPoint) [2]int16 {
-	return [2]int16{
-		sampleHeading(line[0], slices.All(line)),
-		sampleHeading(line[len(line)-1], slices.Backward(line)),
-	}
-}
-
-func sampleHeading(start geo.FixedPoint, positions iter.Seq2[int, geo.FixedPoint]) int16 {
-	local := newPlane(start.Point())
+// sampleHeading returns the compass degrees in which line leaves line[start], going by step.
+func sampleHeading(line []geo.FixedPoint, start, step int) int16 {
+	local := newPlane(line[start].Point())
 	var sample orb.Point
-	for _, position := range positions {
-		if sample = local.project(position); planar.Distance(sample, orb.Point{}) >= headingSampleMeters {
+	for index := start + step; index >= 0 && index < len(line); index += step {
+		if sample = local.project(line[index]); planar.Distance(sample, orb.Point{}) >= headingSampleMeters {
 			break
 		}
 	}

@@ -12,6 +12,8 @@ type (
 	edgeID int32
 )
 
+const noEdge edgeID = -1
+
 func (s segmentID) forwardEdge() edgeID { return edgeID(s) * 2 }
 func (e edgeID) segmentID() segmentID   { return segmentID(e >> 1) }
 func (e edgeID) isReversed() bool       { return e&1 == 1 }
@@ -22,11 +24,14 @@ type segment struct {
 	// junctions holds the first and the last junction, in the way's node order.
 	junctions [2]junctionID
 	// headings holds the compass degrees in which the segment leaves each of junctions.
-	headings   [2]int16
-	firstPoint int32
-	pointCount int32
-	wayIndex   int32
-	meters     float32
+	headings [2]int16
+	// continuations holds, for each direction of travel, a following edge that needs no instruction,
+	// or noEdge. Most of a route follows them, which saves examining its junctions.
+	continuations [2]edgeID
+	firstPoint    int32
+	pointCount    int32
+	wayIndex      int32
+	meters        float32
 }
 
 // network is the streets that one profile may use: their geometry, their rules and how they meet.

@@ -50,6 +50,8 @@ func buildNetwork(source *extract.Extract, rules profile.Profile) *networkBuilde
 	for _, run := range runs {
 		builder.splitRun(run)
 	}
+	// The copies release the spare capacity that appending left.
+	builder.network.segments, builder.network.points = slices.Clone(builder.network.segments), slices.Clone(builder.network.points)
 	builder.network.indexExits()
 	builder.network.indexSurfaceSegments()
 	return builder
@@ -137,7 +139,7 @@ func (b *networkBuilder) addSegment(run nodeRun, nodes []int) {
 	geometry := b.network.points[firstPoint:]
 	b.network.segments = append(b.network.segments, segment{
 		junctions:  [2]junctionID{b.assignJunction(nodes[0]), b.assignJunction(nodes[len(nodes)-1])},
-		headings:   measureEndHeadings(geometry),
+		headings:   [2]int16{sampleHeading(geometry, 0, 1), sampleHeading(geometry, len(nodes)-1, -1)},
 		firstPoint: int32(firstPoint),
 		pointCount: int32(len(nodes)),
 		wayIndex:   run.wayIndex,

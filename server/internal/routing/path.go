@@ -82,24 +82,34 @@ func (n *network) measurePath(p path) Route {
 }
 
 func (n *network) listPathPoints(p *path) []geo.Point {
-	pointCount := 1
+	pointCount, last := 1, len(p.edges)-1
 	for _, edge := range p.edges {
 		pointCount += int(n.segment(edge).pointCount) - 1
 	}
 	points := append(make([]geo.Point, 0, pointCount), p.snaps[forward].point)
-	for index, edge := range p.edges {
-		if index > 0 {
-			points = append(points, n.edgePoint(edge, 0))
-		}
-		if index == 0 || index == len(p.edges)-1 {
-			points = n.appendTravelledPoints(points, p, index)
-			continue
-		}
-		for position := int32(1); position < n.segment(edge).pointCount-1; position++ {
-			points = append(points, n.edgePoint(edge, position))
-		}
+	points = n.appendTravelledPoints(points, p, 0)
+	for index := 1; index < last; index++ {
+		points = n.appendEdgePoints(points, p.edges[index])
+	}
+	if last > 0 {
+		points = n.appendTravelledPoints(append(points, n.edgePoint(p.edges[last], 0).Point()), p, last)
 	}
 	return append(points, p.snaps[backward].point)
+}
+
+// appendEdgePoints appends every point of edge but the last, with which the next edge starts.
+func (n *network) appendEdgePoints(points []geo.Point, edge edgeID) []geo.Point {
+	line := n.geometry(edge.segmentID())
+	if edge.isReversed() {
+		for _, position := range slices.Backward(line[1:]) {
+			points = append(points, position.Point())
+		}
+		return points
+	}
+	for _, position := range line[:len(line)-1] {
+		points = append(points, position.Point())
+	}
+	return points
 }
 
 // appendTravelledPoints appends the inner points of p.edges[index] that p passes.
@@ -108,8 +118,8 @@ func (n *network) appendTravelledPoints(points []geo.Point, p *path, index int) 
 	from, to := n.findTravelledRange(p, index)
 	offsetMeters := float32(0)
 	for position := int32(1); position < n.segment(edge).pointCount-1; position++ {
-		point := n.edgePoint(edge, position)
-		offsetMeters += float32(geo.DistanceMeters(n.edgePoint(edge, position-1), point))
+		point := n.edgePoint(edge, position).Point()
+		offsetMeters += float32(geo.DistanceMeters(n.edgePoint(edge, position-1).Point(), point))
 		if offsetMeters > from && offsetMeters < to {
 			points = append(points, point)
 		}
@@ -118,10 +128,10 @@ func (n *network) appendTravelledPoints(points []geo.Point, p *path, index int) 
 }
 
 // edgePoint returns the point of edge at position, counted in the direction of travel.
-func (n *network) edgePoint(edge edgeID, position int32) geo.Point {
+func (n *network) edgePoint(edge edgeID, position int32) geo.FixedPoint {
 	part := n.segment(edge)
 	if edge.isReversed() {
 		position = part.pointCount - 1 - position
 	}
-	return n.points[part.firstPoint+position].Point()
+	return n.points[part.firstPoint+position]
 }

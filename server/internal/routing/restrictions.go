@@ -9,9 +9,6 @@ import (
 	"ascent/internal/routing/profile"
 )
 
-// closedEdge stands for a to way that is closed to cars. A mandatory turn onto it leaves no legal exit.
-const closedEdge edgeID = -1
-
 // restriction is the members of a turn restriction relation. It has a via node or via ways.
 type restriction struct {
 	value    string
@@ -78,7 +75,8 @@ func (b *networkBuilder) completeSequence(rule restriction, prefix []edgeID) [][
 	var sequences [][]edgeID
 	last := prefix[len(prefix)-1]
 	if b.usesEveryWay(prefix, rule.viaWays) && b.meetsClosedWay(last, rule.toWays) {
-		sequences = append(sequences, append(slices.Clip(prefix), closedEdge))
+		// No car can complete this sequence, so as a mandatory turn it leaves no legal exit.
+		sequences = append(sequences, append(slices.Clip(prefix), noEdge))
 	}
 	for _, next := range b.network.exitsAfter(last) {
 		extended := append(slices.Clip(prefix), next)

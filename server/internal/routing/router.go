@@ -43,6 +43,7 @@ type Router struct {
 // NewDriveRouter returns the router for private cars. It keeps no reference to source.
 func NewDriveRouter(source *extract.Extract) *Router {
 	builder := buildNetwork(source, profile.Drive)
+	builder.network.findContinuations()
 	driveGraph := newDriveGraph(builder.network, builder.listForbiddenSequences())
 	return newRouter(builder.network, driveGraph, newCoastline(source), driveStepStyle)
 }
@@ -65,7 +66,7 @@ func (r *Router) FindRoute(start, destination *Endpoint) (Route, error) {
 		return Route{}, err
 	}
 	route := r.streets.measurePath(found)
-	route.Steps = r.listSteps(found)
+	route.Steps = r.streets.listSteps(found, r.style)
 	return route, nil
 }
 

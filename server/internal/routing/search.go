@@ -6,7 +6,11 @@ import (
 	"slices"
 )
 
-const unreachedCost = math.MaxFloat32
+const (
+	unreachedCost = math.MaxFloat32
+	// typicalPathEdgeCount only sizes a buffer.
+	typicalPathEdgeCount = 512
+)
 
 // search is Dijkstra's algorithm. Run to its end, it is the shortest-path tree of its seeds.
 type search struct {
@@ -102,7 +106,7 @@ func (s *search) tracePath(targets []arc, costLimit float32) (path, bool) {
 	if best.neighbor == noVertex {
 		return path{}, false
 	}
-	result := path{edges: []edgeID{best.edge}, delaySeconds: best.delaySeconds}
+	result := path{edges: append(make([]edgeID, 0, typicalPathEdgeCount), best.edge), delaySeconds: best.delaySeconds}
 	for vertex := best.neighbor; vertex != noVertex; vertex = s.labels[vertex].neighbor {
 		result.edges = append(result.edges, s.labels[vertex].edge)
 		result.delaySeconds += s.labels[vertex].delaySeconds

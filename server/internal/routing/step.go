@@ -20,6 +20,9 @@ type Step struct {
 	ExitNumber int `json:"exitNumber,omitempty"`
 }
 
+// typicalEdgesPerStep only sizes a buffer.
+const typicalEdgesPerStep = 4
+
 var compassDirections = []string{
 	"north", "northeast", "east", "southeast", "south", "southwest", "west", "northwest",
 }
@@ -30,15 +33,15 @@ type draftStep struct {
 	// edge is the edge that the maneuver leads onto, and way the rules that give the step its name.
 	edge       edgeID
 	way        *profile.Way
-	point      geo.Point
+	point      geo.FixedPoint
 	meters     float32
 	degrees    int
 	exitNumber int
 }
 
 // listSteps returns the instructions for p. Their distances add up to the rounded length of p.
-func (r *Router) listSteps(p path) []Step {
-	drafts := r.style.mergeSteps(r.listDraftSteps(&p))
+func (n *network) listSteps(p path, style stepStyle) []Step {
+	drafts := style.mergeSteps(n.listDraftSteps(&p))
 	steps := make([]Step, 0, len(drafts)+1)
 	var travelledMeters float64
 	for _, draft := range drafts {
@@ -48,50 +51,47 @@ func (r *Router) listSteps(p path) []Step {
 			Maneuver:       draft.maneuver,
 			Street:         draft.way.Name,
 			DistanceMeters: int(math.Round(travelledMeters) - startMeters),
-			Point:          draft.point,
+			Point:          draft.point.Point(),
 			ExitNumber:     draft.exitNumber,
 		})
 	}
-	steps[0].Heading = nameCompassDirection(r.streets.measureDepartureHeading(&p, drafts[0].edge))
+	steps[0].Heading = nameCompassDirection(n.measureDepartureHeading(&p, drafts[0].edge))
 	return append(steps, Step{
 		Maneuver: Arrive,
-		Street:   r.streets.way(p.edges[len(p.edges)-1]).Name,
+		Street:   n.way(p.edges[len(p.edges)-1]).Name,
 		Point:    p.snaps[backward].point.Fixed().Point(),
 	})
 }
 
 // listDraftSteps returns a step for the departure and for every junction that calls for one.
-func (r *Router) listDraftSteps(p *path) []draftStep {
-	streets, first := r.streets, p.edges[0]
-	current := draftStep{maneuver: Depart, edge: first, way: streets.way(first), point: p.snaps[forward].point.Fixed().Point()}
-	var drafts []draftStep
+func (n *network) listDraftSteps(p *path) []draftStep {
+	drafts := make([]draftStep, 0, len(p.edges)/typicalEdgesPerStep+1)
+	first := p.edges[0]
+	current := draftStep{maneuver: Depart, edge: first, way: n.way(first), point: p.snaps[forward].point.Fixed()}
 	if kind := current.way.Kind; kind.ChangesLevel() {
 		drafts = append(drafts, current)
 		current.maneuver = maneuverByKind[kind]
 	}
-	for index, edge := range p.edges {
-		if index > 0 {
-			previous := p.edges[index-1]
-			if maneuver := r.chooseManeuver(&current, previous, edge); maneuver != noManeuver {
-				drafts = append(drafts, current)
-				current = draftStep{
-					maneuver: maneuver, edge: edge, way: streets.way(edge),
-					point: streets.edgePoint(edge, 0), degrees: streets.measureTurn(previous, edge),
-				}
-			} else if current.maneuver == Roundabout && streets.way(previous).Kind == profile.Roundabout {
-				r.passRoundaboutJunction(&current, previous, edge)
-			}
+	current.meters = n.measureTravelledMeters(p, 0)
+
+	for index := 1; index < len(p.edges); index++ {
+		from, to := p.edges[index-1], p.edges[index]
+		if maneuver := n.chooseManeuver(&current, from, to); maneuver != noManeuver {
+			drafts = append(drafts, current)
+			current = draftStep{maneuver: maneuver, edge: to, way: n.way(to), point: n.edgePoint(to, 0), degrees: n.measureTurn(from, to)}
+		} else if current.maneuver == Roundabout && n.way(from).Kind == profile.Roundabout {
+			n.passRoundaboutJunction(&current, from, to)
 		}
-		current.meters += streets.measureTravelledMeters(p, index)
+		current.meters += n.measureTravelledMeters(p, index)
 	}
 	return append(drafts, current)
 }
 
 // passRoundaboutJunction counts the exit at the end of from, and names step after the road taken.
-func (r *Router) passRoundaboutJunction(step *draftStep, from, to edgeID) {
-	step.way = r.streets.way(to)
-	for _, exit := range r.streets.exitsAfter(from) {
-		if r.streets.allowsEdge(exit) && r.streets.way(exit).Kind != profile.Roundabout {
+func (n *network) passRoundaboutJunction(step *draftStep, from, to edgeID) {
+	step.way = n.way(to)
+	for _, exit := range n.exitsAfter(from) {
+		if n.allowsEdge(exit) && n.way(exit).Kind != profile.Roundabout {
 			step.exitNumber++
 		}
 		if exit == to && step.way.Kind != profile.Roundabout {

@@ -28,6 +28,7 @@ type Walk struct {
 func NewWalker(source *extract.Extract) *Walker {
 	builder := buildNetwork(source, profile.Walk)
 	builder.nameSidewalks()
+	builder.network.findContinuations()
 	streets, coast := builder.network, newCoastline(source)
 
 	walker := &Walker{
