@@ -11,7 +11,7 @@ const createNonEmptyArray = (element) => size(array(element), 1, Infinity);
 
 const step = type({ maneuver: enums(Object.keys(MANEUVER_ICONS)), street: name, distanceMeters: number() });
 const route = type({ ...extent, hasToll: boolean(), steps: createNonEmptyArray(step) });
-const line = type({ name, headsign: name, colour: hexColour, textColour: hexColour });
+const line = type({ name, headsign: name, colour: hexColour });
 const leg = type({
   ...extent,
   mode: enums(Object.keys(LEG_ICONS)),

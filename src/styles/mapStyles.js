@@ -29,8 +29,8 @@ export const mapPalettes = {
 
 export const routeStroke = { width: 5, casingWidth: 9, dashPattern: [1, 9] };
 
-/** The candidates for text on a colour that the timetable feed chooses. One of them always reaches 4.5:1. */
-export const EXTREME_TEXT_COLORS = { dark: '#000000', light: '#FFFFFF' };
+/** Text on a colour that the timetable feed chooses, in either theme. */
+export const LINE_TEXT_COLORS = { dark: '#000000', light: '#FFFFFF' };
 
 function createGoogleMapStyle({ land, building, water, park, road, highway, label }) {
   const paint = (featureType, elementType, color) => ({ featureType, elementType, stylers: [{ color }] });

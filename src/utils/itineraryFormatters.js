@@ -2,6 +2,8 @@ import { joinDetails } from './formatters';
 import { isRide } from './itineraries';
 import { formatArrivalTime, formatDistance, formatDuration, formatTripTime } from './journeyFormatters';
 
+const MIN_SHOWN_WAIT_SECONDS = 30;
+
 /** For example "Direct · arrive 08:42". */
 export function describeItinerary({ transferCount, arriveAt }, t) {
   return joinDetails(
@@ -27,25 +29,27 @@ function describeFrequency({ headwaySeconds }, t, width) {
     : '';
 }
 
-/** When and where the first ride leaves, and how often. */
+/** Two lines of text: when and how often the first ride leaves, and from where. */
 export function describeBoarding({ legs }, { t, localize }, width) {
   const ride = legs.find(isRide);
-  return joinDetails(
-    t('journey.transit.boarding', { time: formatTripTime(ride.departAt), stop: localize(ride.from.name) }),
-    describeFrequency(ride, t, width),
-  );
+  const departure = t('journey.transit.departure', { time: formatTripTime(ride.departAt) });
+  const stop = t('journey.transit.boardAt', { stop: localize(ride.from.name) });
+  return `${joinDetails(departure, describeFrequency(ride, t, width))}\n${stop}`;
 }
 
-/** The figures of one leg: a walk's time and distance, or a ride's wait, stops, time and frequency. */
-export function describeLeg(leg, t, width) {
-  const duration = formatDuration(leg.durationSeconds, t, width);
-  if (!isRide(leg)) {
-    return joinDetails(t('journey.transit.walk', { duration }), formatDistance(leg.distanceMeters, t, width));
-  }
-  return joinDetails(
-    leg.waitSeconds >= 60 &&
-      t('journey.transit.wait', { duration: formatDuration(leg.waitSeconds, t, width) }),
-    t('journey.transit.stops', { count: leg.stopCount, duration }),
-    describeFrequency(leg, t, width),
-  );
+export function describeWalk({ durationSeconds, distanceMeters }, t, width) {
+  const duration = formatDuration(durationSeconds, t, width);
+  return joinDetails(t('journey.transit.walk', { duration }), formatDistance(distanceMeters, t, width));
+}
+
+/** Up to two lines of text: the stops and time on board, then the wait and the frequency. */
+export function describeRide(ride, t, width) {
+  const duration = formatDuration(ride.durationSeconds, t, width);
+  const wait = t('journey.transit.wait', { duration: formatDuration(ride.waitSeconds, t, width) });
+  return [
+    t('journey.transit.stops', { count: ride.stopCount, duration }),
+    joinDetails(ride.waitSeconds >= MIN_SHOWN_WAIT_SECONDS && wait, describeFrequency(ride, t, width)),
+  ]
+    .filter(Boolean)
+    .join('\n');
 }

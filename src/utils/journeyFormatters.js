@@ -44,5 +44,5 @@ export function describeStep({ maneuver, street, heading, exitNumber }, { t, loc
 
 /** Names a trip end of any kind. */
 export function nameTripEnd({ isDeviceLocation, address, name }, { t, localize }) {
-  return isDeviceLocation ? t('journey.yourLocation') : (address ?? localize(name));
+  return isDeviceLocation ? t('journey.yourLocation') : localize(name) || address;
 }

@@ -1,12 +1,21 @@
 import Color from 'color';
 
-import { EXTREME_TEXT_COLORS } from '../styles/mapStyles';
+import { LINE_TEXT_COLORS } from '../styles/mapStyles';
 
 const MIN_TEXT_CONTRAST = 4.5;
+const DARKEN_STEP = 0.04;
 
-/** Returns the feed's `textColour` if it is readable on the line's `colour`, else white or black. */
-export function chooseLineTextColor({ colour, textColour }) {
-  const isReadable = (candidate) =>
-    candidate && Color(candidate).contrast(Color(colour)) >= MIN_TEXT_CONTRAST;
-  return [textColour, EXTREME_TEXT_COLORS.light].find(isReadable) ?? EXTREME_TEXT_COLORS.dark;
+/**
+ * Returns `{background, text}` for a badge in a line's `colour`, with a contrast of 4.5 or more.
+ * A strong mid tone is darkened under white text: black on red meets the ratio, but is hard to read.
+ */
+export function chooseLineColors(colour) {
+  let background = Color(colour);
+  if (background.isLight()) {
+    return { background: colour, text: LINE_TEXT_COLORS.dark };
+  }
+  while (background.contrast(Color(LINE_TEXT_COLORS.light)) < MIN_TEXT_CONTRAST) {
+    background = Color(background.darken(DARKEN_STEP).hex());
+  }
+  return { background: background.hex(), text: LINE_TEXT_COLORS.light };
 }

@@ -21,7 +21,7 @@ describe('an itinerary card', () => {
     await planTransit();
 
     expect(screen.getByText('Direct · arrive 08:29')).toBeOnTheScreen();
-    expect(screen.getByText('Scheduled 08:16 from Nelson Street · every 8 min')).toBeOnTheScreen();
+    expect(screen.getByText('Scheduled 08:16 · every 8 min From Nelson Street')).toBeOnTheScreen();
     expect(screen.getByText('0.2 kg CO₂e less than driving')).toBeOnTheScreen();
   });
 
@@ -64,7 +64,7 @@ test('an opened itinerary shows its stops in order, with the wait and the ride',
     'Harbour Crest',
   ]);
   expect(screen.getByText('Towards Kowloon Station')).toBeOnTheScreen();
-  expect(screen.getByText('Wait 3 min · 4 stops in 10 min · every 8 min')).toBeOnTheScreen();
+  expect(screen.getByText('4 stops in 10 min Wait 3 min · every 8 min')).toBeOnTheScreen();
   expect(screen.getByText('Scheduled times, not live')).toBeOnTheScreen();
 });
 

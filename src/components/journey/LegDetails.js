@@ -5,7 +5,8 @@ import { useLocale } from '../../hooks/useLocale';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/metrics';
 import { isRide } from '../../utils/itineraries';
-import { describeLeg } from '../../utils/itineraryFormatters';
+import { describeRide, describeWalk } from '../../utils/itineraryFormatters';
+import { formatTripTime } from '../../utils/journeyFormatters';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import LineBadge from './LineBadge';
@@ -15,6 +16,7 @@ export default function LegDetails({ leg }) {
   const { t, localize } = useLocale();
   const [line, ...otherLines] = leg.lines;
   const headsign = localize(line?.headsign);
+  const describeLeg = isRide(leg) ? describeRide : describeWalk;
   const icon = <Icon name={LEG_ICONS[leg.mode]} size={17} color="onSurfaceVariant" />;
   const figures = (
     <AppText variant="caption" aria-label={describeLeg(leg, t, 'spoken')} style={styles.text}>
@@ -43,7 +45,12 @@ export default function LegDetails({ leg }) {
         <View style={styles.lines}>
           <AppText variant="caption">{t('journey.transit.alternatives')}</AppText>
           {otherLines.map((otherLine, index) => (
-            <LineBadge key={index} line={otherLine} />
+            <View key={index} style={[styles.lines, styles.alternative]}>
+              <LineBadge line={otherLine} />
+              <AppText variant="caption" isTabular>
+                {formatTripTime(otherLine.departAt)}
+              </AppText>
+            </View>
           ))}
         </View>
       )}
@@ -55,5 +62,6 @@ const styles = StyleSheet.create({
   details: { paddingTop: 6, paddingBottom: spacing.card, gap: 6 },
   walk: { flexDirection: 'row', alignItems: 'center' },
   lines: { ...layout.wrappingRow, gap: 6 },
+  alternative: { maxWidth: '100%', marginRight: 4, gap: 4 },
   text: { flexShrink: 1 },
 });

@@ -3,17 +3,17 @@ import { useTheme } from 'react-native-paper';
 
 import { useLocale } from '../../hooks/useLocale';
 import { radii } from '../../styles/metrics';
-import { chooseLineTextColor } from '../../utils/lineColors';
+import { chooseLineColors } from '../../utils/lineColors';
 import AppText from '../AppText';
 
 /** A transit line's name on its own colour. */
 export default function LineBadge({ line }) {
   const { colors } = useTheme();
   const { localize } = useLocale();
-  const colour = line.colour ?? colors.surfaceVariant;
+  const { background, text } = chooseLineColors(line.colour ?? colors.surfaceVariant);
   return (
-    <View style={[styles.badge, { backgroundColor: colour, borderColor: colors.outlineVariant }]}>
-      <AppText variant="badge" style={{ color: chooseLineTextColor({ ...line, colour }) }}>
+    <View style={[styles.badge, { backgroundColor: background, borderColor: colors.outlineVariant }]}>
+      <AppText variant="badge" style={{ color: text }}>
         {localize(line.name)}
       </AppText>
     </View>

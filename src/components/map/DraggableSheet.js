@@ -32,6 +32,7 @@ export default function DraggableSheet({
   const insets = useSafeAreaInsets();
   const restingHeight = isExpanded ? expandedHeight : collapsedHeight;
   const height = useSharedValue(restingHeight);
+  const wasDragged = useSharedValue(false);
   const heightStyle = useAnimatedStyle(() => ({ height: height.get() }));
 
   useEffect(() => {
@@ -39,10 +40,11 @@ export default function DraggableSheet({
   }, [height, restingHeight]);
 
   const dragGesture = Gesture.Pan()
-    .withTestId('sheet-drag')
     .enabled(!isLocked)
     .activeOffsetY([-spacing.small, spacing.small])
+    .onBegin(() => wasDragged.set(false))
     .onUpdate(({ translationY }) => {
+      wasDragged.set(true);
       height.set(clamp(restingHeight - translationY, collapsedHeight, expandedHeight));
     })
     .onEnd(({ translationY, velocityY }) => {
@@ -51,6 +53,14 @@ export default function DraggableSheet({
       height.set(withTiming(shouldExpand ? expandedHeight : collapsedHeight));
       scheduleOnRN(onExpandedChange, shouldExpand);
     });
+
+  function handlePress() {
+    // The release that ends a drag is not a press.
+    if (!wasDragged.get()) {
+      onExpandedChange(!isExpanded);
+    }
+    wasDragged.set(false);
+  }
 
   return (
     <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, heightStyle]}>
@@ -61,7 +71,7 @@ export default function DraggableSheet({
             aria-label={t(isExpanded ? 'journey.map.collapse' : 'journey.map.expand')}
             aria-expanded={isExpanded}
             disabled={isLocked}
-            onPress={() => onExpandedChange(!isExpanded)}
+            onPress={handlePress}
             style={styles.handleTarget}
           >
             <View style={styles.handle} />
@@ -79,9 +89,12 @@ const useStyles = createThemedStyles((colors) => ({
   background: {
     position: 'absolute',
     top: HANDLE_OVERHANG,
-    right: 0,
-    bottom: 0,
-    left: 0,
+    // The side and bottom borders lie outside the screen.
+    right: -1,
+    bottom: -1,
+    left: -1,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,

@@ -83,7 +83,7 @@ export default function SheetOverMap({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  screen: { ...layout.fill, backgroundColor: colors.background },
+  screen: { ...layout.fill, overflow: 'hidden', backgroundColor: colors.background },
   overlay: { ...layout.fill, justifyContent: 'space-between', pointerEvents: 'box-none' },
   header: {
     paddingHorizontal: spacing.gutter,

@@ -34,7 +34,7 @@ export default {
   openInMaps: 'Open in maps app',
   mapsAppFailed: 'No maps app could be opened.',
   credit: '© OpenStreetMap contributors',
-  estimateNote: 'Times leave out traffic. CO₂e figures are estimates for one person.',
+  estimateNote: 'Driving times leave out traffic. CO₂e figures are estimates for one person.',
   map: {
     expand: 'Show more details',
     collapse: 'Show more of the map',
@@ -96,7 +96,8 @@ export default {
     direct: 'Direct',
     transfers_one: '{{count}} change',
     transfers_other: '{{count}} changes',
-    boarding: 'Scheduled {{time}} from {{stop}}',
+    departure: 'Scheduled {{time}}',
+    boardAt: 'From {{stop}}',
     frequency: 'every {{duration}}',
     stops_one: '{{count}} stop in {{duration}}',
     stops_other: '{{count}} stops in {{duration}}',

@@ -40,7 +40,7 @@ export default {
   openInMaps: '在地圖應用程式開啟',
   mapsAppFailed: '無法開啟地圖應用程式。',
   credit: '© OpenStreetMap 貢獻者',
-  estimateNote: '時間未計算交通擠塞。碳排放為每人的估算值。',
+  estimateNote: '駕車時間未計算交通擠塞。碳排放為每人的估算值。',
   map: {
     expand: '顯示更多詳情',
     collapse: '顯示更多地圖',
@@ -88,7 +88,7 @@ export default {
     no_step_free_route: '所有路線均須經樓梯或扶手電梯。',
     no_street_data: '暫未提供街道路線指示。',
     no_tower: '大廈位置尚未發佈。',
-    not_connected: '以此方式無法經街道往來兩地，中間可能隔着海港。',
+    not_connected: '兩地之間沒有適合此方式的道路，可能隔着海。',
     start_too_far: '起點距離雲程涵蓋的街道太遠。',
   },
   transit: {
@@ -96,7 +96,8 @@ export default {
     direct: '直達',
     transfers_one: '轉乘 {{count}} 次',
     transfers_other: '轉乘 {{count}} 次',
-    boarding: '編定 {{time}} 由{{stop}}開出',
+    departure: '編定 {{time}} 開出',
+    boardAt: '於{{stop}}乘搭',
     frequency: '每 {{duration}}一班',
     stops_one: '{{count}} 個站，車程 {{duration}}',
     stops_other: '{{count}} 個站，車程 {{duration}}',
