@@ -43,7 +43,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.test.js', 'test/**/*.js'],
+    files: ['**/*.test.js', 'test/**/*.js', 'bench/**/*.js'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {

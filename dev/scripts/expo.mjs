@@ -1,7 +1,12 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 import { DEV_DIRECTORY, EXPO_CLI, ROOT_DIRECTORY } from './paths.mjs';
 import { runCommand, startProcess } from './processes.mjs';
 
 const READY_LOG_PATTERN = /Waiting on /;
+const RELEASE_FLAGS = ['--platform', 'ios', '--platform', 'android', '--source-maps'];
+// Expo ships Hermes's compiler for Linux on x64 only.
+const CAN_COMPILE_BYTECODE = process.platform !== 'linux' || process.arch === 'x64';
 
 async function startExpo(name, projectDirectory, args, env) {
   let isReady = false;
@@ -39,4 +44,13 @@ export function exportBundles(projectDirectory, outputDirectory, args, env) {
     cwd: projectDirectory,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
   });
+}
+
+/** Exports the iOS and Android bundles, and resolves to each platform's `{ bundle, assets }`. */
+export async function exportReleaseBundles(outputDirectory) {
+  const flags = [...RELEASE_FLAGS, ...(CAN_COMPILE_BYTECODE ? [] : ['--no-bytecode'])];
+  await exportBundles(ROOT_DIRECTORY, outputDirectory, flags, {
+    EXPO_PUBLIC_API_URL: 'https://ascent.example',
+  });
+  return JSON.parse(await readFile(path.join(outputDirectory, 'metadata.json'), 'utf8')).fileMetadata;
 }

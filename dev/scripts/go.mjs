@@ -13,9 +13,12 @@ export async function checkGo() {
   }
 }
 
-export function buildServer(binary) {
-  return runCommand('go', ['build', '-o', binary, './cmd/ascent'], {
+/** Builds server/cmd/`name`. */
+export function buildCommand(name, binary) {
+  return runCommand('go', ['build', '-o', binary, `./cmd/${name}`], {
     cwd: SERVER_DIRECTORY,
     env: GO_ENVIRONMENT,
   });
 }
+
+export const buildServer = (binary) => buildCommand('ascent', binary);

@@ -6,16 +6,21 @@ import pWaitFor from 'p-wait-for';
 import { SetupError } from './SetupError.mjs';
 
 const POLL_INTERVAL_MS = 50;
+const MAX_OUTPUT_BYTES = 16 * 1024 * 1024;
 
 const execFileAsync = promisify(execFile);
 const startedProcesses = new Set();
 
-/** Runs a command to its end, with `input` on standard input. A failure's message includes its output. */
+/** Runs a command with `input` on standard input. Resolves to its output, which a failure's message includes. */
 export async function runCommand(command, args, { cwd, env, input } = {}) {
-  const execution = execFileAsync(command, args, { cwd, env: { ...process.env, ...env } });
+  const execution = execFileAsync(command, args, {
+    cwd,
+    env: { ...process.env, ...env },
+    maxBuffer: MAX_OUTPUT_BYTES,
+  });
   execution.child.stdin.end(input);
   try {
-    await execution;
+    return (await execution).stdout;
   } catch (error) {
     error.message += error.stdout;
     throw error;
@@ -31,6 +36,7 @@ export function startProcess(command, args, { cwd, env, onLine }) {
   const exit = once(child, 'close');
   const hasExited = () => child.exitCode !== null || child.signalCode !== null;
   const startedProcess = {
+    pid: child.pid,
     exit,
     async waitUntilReady(isReady, label) {
       await pWaitFor(() => hasExited() || isReady(), { interval: POLL_INTERVAL_MS });

@@ -8,10 +8,14 @@ async function isHealthy(url) {
   return response?.ok ?? false;
 }
 
-/** Runs `ascent serve` with exactly the variables in `env`, and resolves once /health answers 200. */
-export async function startServer({ binary, env, onLine }) {
+/**
+ * Runs `ascent serve` with exactly the variables in `env`, and resolves once /health answers 200.
+ * `commandPrefix` is a command that executes it, such as taskset with its arguments.
+ */
+export async function startServer({ binary, env, onLine, commandPrefix = [] }) {
   let url = null;
-  const server = startProcess(binary, ['serve'], {
+  const [command, ...args] = [...commandPrefix, binary, 'serve'];
+  const server = startProcess(command, args, {
     env,
     onLine(line) {
       const port = line.match(LISTENING_LOG_PATTERN)?.[1];
