@@ -3,6 +3,7 @@ package transit
 import (
 	"errors"
 	"math"
+	"slices"
 
 	"ascent/internal/geo"
 	"ascent/internal/routing"
@@ -34,11 +35,13 @@ type endWalks struct {
 // within nearbyMeters of end even if those are longer. otherEnd is the other end of the request.
 func (q *query) findEndWalks(end, otherEnd geo.Point, limitMeters float64) (endWalks, error) {
 	footpaths, err := q.findFootpaths(end, limitMeters)
-	if err == nil && limitMeters < maxWalkMeters && !q.reachesNearbyStops(end, footpaths) {
-		footpaths, err = q.appendDetours(footpaths, end)
-	}
 	if err != nil {
 		return endWalks{}, err
+	}
+	if len(footpaths) == 0 && limitMeters == maxWalkMeters {
+		footpaths = q.appendMissedStops(footpaths, end, majorNearbyMeters)
+	} else {
+		footpaths = q.appendMissedStops(footpaths, end, nearbyMeters)
 	}
 	radiusMeters := q.getNearbyRadius(end, footpaths)
 	var walks endWalks
@@ -66,33 +69,24 @@ func (q *query) findFootpaths(end geo.Point, limitMeters float64) ([]footpath, e
 	return keepFastest(q.footpaths.appendFootpaths(nil, link{accessPoint: noAccessPoint}, reaches, q.StepFree)), nil
 }
 
-// reachesNearbyStops reports whether footpaths lead to every served stop within nearbyMeters of end.
-func (q *query) reachesNearbyStops(end geo.Point, footpaths []footpath) bool {
-	unreachedCount := 0
-	for index := range q.timetable.stops {
-		stop := &q.timetable.stops[index]
-		isInLatitudeBand := math.Abs(stop.point.Lat-end.Lat)*minMetersPerDegree <= nearbyMeters
-		if isInLatitudeBand && len(stop.visits) > 0 && geo.DistanceMeters(end, stop.point) <= nearbyMeters {
-			unreachedCount++
+// appendMissedStops adds a walk to each stop within radiusMeters of end that footpaths lacks. The search around
+// end misses a stop behind a long detour, and any stop if end or the stop is on an isolated piece of the network.
+func (q *query) appendMissedStops(footpaths []footpath, end geo.Point, radiusMeters float64) []footpath {
+	var reaches []routing.Reach
+	for index, access := range q.footpaths.accessPoints {
+		isInLatitudeBand := math.Abs(access.point.Lat-end.Lat)*minMetersPerDegree <= radiusMeters
+		if !isInLatitudeBand || geo.DistanceMeters(end, access.point) > radiusMeters || reachesStop(footpaths, access.links[0].stop) {
+			continue
+		}
+		if walk, err := q.footpaths.walker.FindWalk(end, access.point, q.StepFree); err == nil && walk.Meters <= maxWalkMeters {
+			reaches = append(reaches, routing.Reach{Index: index, Meters: walk.Meters, Seconds: walk.Seconds})
 		}
 	}
-	for _, path := range footpaths {
-		if q.getStopMeters(end, path.stop) <= nearbyMeters {
-			unreachedCount--
-		}
-	}
-	return unreachedCount == 0
+	return keepFastest(q.footpaths.appendFootpaths(footpaths, link{accessPoint: noAccessPoint}, reaches, q.StepFree))
 }
 
-// appendDetours adds the walks to the stops that are near end but behind a barrier, such as a motorway.
-func (q *query) appendDetours(footpaths []footpath, end geo.Point) ([]footpath, error) {
-	longPaths, err := q.findFootpaths(end, maxWalkMeters)
-	for _, path := range longPaths {
-		if q.getStopMeters(end, path.stop) <= nearbyMeters {
-			footpaths = append(footpaths, path)
-		}
-	}
-	return keepFastest(footpaths), err
+func reachesStop(footpaths []footpath, stop int32) bool {
+	return slices.ContainsFunc(footpaths, func(path footpath) bool { return path.stop == stop })
 }
 
 // getNearbyRadius returns nearbyMeters, counted from the nearest stop if no stop is that near to end.

@@ -21,7 +21,7 @@ import (
 )
 
 // The test city is a grid of streets, measured in metres east and north of its south-west corner.
-// A harbour with no crossing lies between northings 600 and 800.
+// A harbour with no crossing lies between northings 600 and 800, and an isolated street at (3000, -200).
 const (
 	blockMeters     = 200
 	cityEastMeters  = 12000
@@ -52,6 +52,7 @@ var getWalker = sync.OnceValue(func() *routing.Walker {
 	street, coastline := osm.Tag{Key: "highway", Value: "residential"}, osm.Tag{Key: "natural", Value: "coastline"}
 	addWay(addNode(cityEastMeters+blockMeters, southShore+10), addNode(-blockMeters, southShore+10), coastline)
 	addWay(addNode(-blockMeters, southShore+blockMeters-10), addNode(cityEastMeters+blockMeters, southShore+blockMeters-10), coastline)
+	addWay(addNode(3000, -200), addNode(3100, -200), street)
 	for east := 0; east <= cityEastMeters; east += blockMeters {
 		for north := 0; north <= cityNorthMeters; north += blockMeters {
 			id := addNode(east, north)

@@ -49,6 +49,15 @@ func TestPlanLooksFartherWhereNoStopIsNear(t *testing.T) {
 	assert.Equal(t, []string{"1 11:35", "2 11:59"}, summarize(feed.planAt(t, "11:00")))
 }
 
+func TestPlanStartsBesideAnIsolatedStreet(t *testing.T) {
+	request := newRequest(t, "2027-01-13 11:00")
+	request.From = getPoint(3000, -200)
+	for _, stopNorth := range []int{0, 600} {
+		feed := newFeed().addStop("Stop", 3000, stopNorth).addBus("1", "Stop,11:20", "Tower,11:40")
+		assert.Equal(t, []string{"1 11:20"}, summarize(feed.plan(t, request)), stopNorth)
+	}
+}
+
 func TestPlanOffersALongerWalkToAFasterLine(t *testing.T) {
 	feed := newFeed().addStop("Far stop", 600, 0).
 		addBus("slow", "Home,11:05", "Tower,11:55").addBus("fast", "Far stop,11:10", "Tower,11:20")

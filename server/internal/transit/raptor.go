@@ -29,17 +29,18 @@ type raptor struct {
 	markedStops []int32
 	// arrivalStops are the stops whose arrival label was set in the current round.
 	arrivalStops []int32
-	// costLimit prunes every label that costs as much or more.
-	costLimit int32
+	// costLimit prunes every label that costs as much or more, once minEgressCost is added to it.
+	costLimit, minEgressCost int32
 	// finishByLine holds the best ride of each line that ends the trip in the current round.
 	finishByLine map[int]arrivalLabel
 }
 
 func (q *query) newRaptor(labels *labelSet, access, egress []footpath) *raptor {
 	labels.reset()
-	search := &raptor{query: q, labelSet: labels, egress: egress, costLimit: unreached}
+	search := &raptor{query: q, labelSet: labels, egress: egress, minEgressCost: unreached}
 	for _, path := range egress {
 		labels.egressSeconds[path.stop] = path.seconds
+		search.minEgressCost = min(search.minEgressCost, getWalkCost(path.seconds))
 	}
 	for _, path := range access {
 		search.setReady(readyLabel{time: path.seconds, cost: getWalkCost(path.seconds), walk: path})
@@ -88,7 +89,7 @@ func (r *raptor) relaxTransfers() {
 		time := r.getArrivalTime(arrival.ride) + transferMarginSeconds
 		for _, path := range transfers[from] {
 			cost := arrival.cost + transferMarginSeconds + transferPenaltySeconds + getWalkCost(path.seconds)
-			if cost < r.bestReadyCost[path.stop] && cost < r.costLimit {
+			if cost < r.bestReadyCost[path.stop] && cost+r.minEgressCost < r.costLimit {
 				r.setReady(readyLabel{time: time + path.seconds, cost: cost, previousRide: arrival.ride, walk: path})
 			}
 		}
@@ -122,7 +123,7 @@ func (r *raptor) scanPattern(patternIndex int32) {
 	startCost := int32(unreached)
 	for position := r.firstPosition[patternIndex]; int(position) < len(pattern.calls); position++ {
 		call := &pattern.calls[position]
-		if cost := startCost + call.arrival; call.dropOff && cost < r.costLimit {
+		if cost := startCost + call.arrival; call.dropOff && cost+r.minEgressCost < r.costLimit {
 			current.alight = position
 			r.recordArrival(call.stop, pattern.line, arrivalLabel{cost: cost, ride: current})
 		}

@@ -23,10 +23,11 @@ type row map[string]string
 
 // Feed holds the tables of a GTFS zip.
 type Feed struct {
-	location      *time.Location
-	calendar      []row
-	calendarDates []row
-	trips         []trip
+	location *time.Location
+	// calendar is keyed by service_id, and exceptionTypes by service_id and date.
+	calendar       map[string]row
+	exceptionTypes map[[2]string]string
+	trips          []trip
 }
 
 type trip struct {
@@ -46,14 +47,16 @@ type call struct {
 
 // Read reads the feed in archive.
 func Read(archive *zip.Reader) (*Feed, error) {
-	feed := &Feed{}
+	feed := &Feed{calendar: map[string]row{}, exceptionTypes: map[[2]string]string{}}
 	var timezone string
 	points, routes := map[string]geo.Point{}, map[string]row{}
 	calls, starts := map[string][]call{}, map[string][]int{}
 	err := errors.Join(
 		scanTable(archive, "agency.txt", func(r row) { timezone = r["agency_timezone"] }),
-		scanTable(archive, "calendar.txt", func(r row) { feed.calendar = append(feed.calendar, r) }),
-		scanTable(archive, "calendar_dates.txt", func(r row) { feed.calendarDates = append(feed.calendarDates, r) }),
+		scanTable(archive, "calendar.txt", func(r row) { feed.calendar[r["service_id"]] = r }),
+		scanTable(archive, "calendar_dates.txt", func(r row) {
+			feed.exceptionTypes[[2]string{r["service_id"], r["date"]}] = r["exception_type"]
+		}),
 		scanTable(archive, "routes.txt", func(r row) { routes[r["route_id"]] = r }),
 		scanTable(archive, "stops.txt", func(r row) {
 			points[r["stop_id"]] = geo.Point{Lat: r.getNumber("stop_lat"), Lng: r.getNumber("stop_lon")}

@@ -67,17 +67,11 @@ func (f *Feed) listDepartures(trip trip, board call, departAt time.Time) []time.
 
 func (f *Feed) runsOn(serviceID string, day time.Time) bool {
 	date := day.Format("20060102")
-	for _, exception := range f.calendarDates {
-		if exception["service_id"] == serviceID && exception["date"] == date {
-			return exception["exception_type"] == "1"
-		}
+	if exceptionType, exists := f.exceptionTypes[[2]string{serviceID, date}]; exists {
+		return exceptionType == "1"
 	}
-	for _, service := range f.calendar {
-		if service["service_id"] == serviceID {
-			return service[strings.ToLower(day.Weekday().String())] == "1" && service["start_date"] <= date && date <= service["end_date"]
-		}
-	}
-	return false
+	service := f.calendar[serviceID]
+	return service[strings.ToLower(day.Weekday().String())] == "1" && service["start_date"] <= date && date <= service["end_date"]
 }
 
 // ListStops returns the stop of every call of every trip, and of the trips that stop within 400 m of point.
