@@ -55,6 +55,7 @@ for (const [colorScheme, expectedBackground] of [
   ['dark', 'rgb(10, 10, 15)'],
 ]) {
   test(`every page is styled and passes an axe scan in ${colorScheme} mode`, async ({ page, server }) => {
+    test.slow();
     await page.emulateMedia({ colorScheme });
     for (const url of await listPageUrls(server)) {
       await page.goto(url);

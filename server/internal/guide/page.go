@@ -27,6 +27,11 @@ type Page struct {
 	templateName string
 }
 
+// IsTitledByLevel reports whether the title is just the level, with no destination to name.
+func (p *Page) IsTitledByLevel() bool {
+	return p.Title == formatLevel(p.Level)
+}
+
 // FindPage returns the page for the last segment of a path, or false if records has nothing at that path.
 type FindPage func(records content.Collection, key string) (*Page, bool)
 

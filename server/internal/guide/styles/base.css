@@ -12,7 +12,9 @@ body {
   color: var(--on-surface);
   font:
     1rem/1.4 Inter,
-    system-ui,
+    -apple-system,
+    Roboto,
+    Arial,
     sans-serif;
   overflow-wrap: anywhere;
 }
@@ -64,8 +66,7 @@ img {
 .stacked > span {
   display: block;
 }
-.stacked > [lang],
-.brand > [lang] {
+.stacked > [lang] {
   color: var(--on-surface-variant);
   font-weight: 400;
 }
@@ -85,6 +86,10 @@ h3.stacked > [lang] {
 .brand {
   font-size: 1.25rem;
   font-weight: 800;
+  line-height: 1.2;
+}
+.brand > [lang] {
+  font-size: 0.875rem;
 }
 .label {
   color: var(--on-surface-variant);
@@ -93,13 +98,8 @@ h3.stacked > [lang] {
   letter-spacing: 0.1em;
   text-transform: uppercase;
 }
-.label > span,
-.detail > span {
+.label:not(.stacked) > span {
   display: inline-block;
-}
-.label.stacked > span,
-.detail.stacked > span {
-  display: block;
 }
 .detail {
   margin-top: 4px;
@@ -168,6 +168,9 @@ h3.stacked > [lang] {
   color: var(--on-surface-variant);
   font-size: 0.8125rem;
   font-weight: 600;
+}
+.chip > [lang]::before {
+  content: '· ';
 }
 p.chip {
   margin-top: 10px;
