@@ -35,7 +35,7 @@ func checkRandomDrives(source *extract.Extract, router *routing.Router, settings
 			continue
 		}
 		driveCount++
-		for _, violation := range rules.listViolations(route.Points) {
+		for _, violation := range rules.listViolations(route.Line) {
 			violationCount++
 			fmt.Printf("drive %d: %s\n", driveCount, violation)
 		}

@@ -10,12 +10,8 @@ import (
 
 // matchHops returns the hops that a route travels. A route starts and ends between two nodes, so
 // its ends are first moved back to the nodes that they come from and lead to.
-func (r *roadRules) matchHops(points []geo.Point) ([]hop, error) {
-	nodes := make([]geo.FixedPoint, len(points))
-	for index, point := range points {
-		nodes[index] = point.Fixed()
-	}
-	nodes = slices.Compact(nodes)
+func (r *roadRules) matchHops(line geo.Line) ([]hop, error) {
+	nodes := slices.Compact(slices.Clone(line))
 	last := len(nodes) - 1
 	if last < 2 {
 		return nil, nil

@@ -58,9 +58,9 @@ func (r *roadRules) addRoad(way *extract.Way) {
 	}
 }
 
-// listViolations describes each rule that a drive along points breaks.
-func (r *roadRules) listViolations(points []geo.Point) []string {
-	hops, err := r.matchHops(points)
+// listViolations describes each rule that a drive along line breaks.
+func (r *roadRules) listViolations(line geo.Line) []string {
+	hops, err := r.matchHops(line)
 	if err != nil {
 		return []string{err.Error()}
 	}

@@ -39,7 +39,7 @@ func TestListViolations(t *testing.T) {
 		for _, node := range nodes {
 			points = append(points, layout.Point(node))
 		}
-		assert.Equal(t, expected, rules.listViolations(points), nodes)
+		assert.Equal(t, expected, rules.listViolations(geo.NewLine(points)), nodes)
 	}
 }
 

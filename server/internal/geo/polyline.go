@@ -1,27 +1,57 @@
 package geo
 
-import (
-	"math"
-
-	"github.com/twpayne/go-polyline"
-)
+import "github.com/twpayne/go-polyline"
 
 const (
-	polylineUnitsPerDegree = 1e5
+	// fixedUnitsPerPolylineUnit converts 1e-7 degrees to the 1e-5 of a polyline of precision 5.
+	fixedUnitsPerPolylineUnit = 100
 	// polylineBytesPerPoint is enough for the spacing of street geometry, and only sizes a buffer.
-	polylineBytesPerPoint = 4
+	polylineBytesPerPoint = 3
 )
 
-// EncodePolyline returns points as an encoded polyline of precision 5.
-func EncodePolyline(points []Point) string {
-	encoded := make([]byte, 0, polylineBytesPerPoint*len(points))
+// Line is a sequence of points joined by straight pieces.
+type Line []FixedPoint
+
+// NewLine converts points to a Line.
+func NewLine(points []Point) Line {
+	line := make(Line, len(points))
+	for index, point := range points {
+		line[index] = point.Fixed()
+	}
+	return line
+}
+
+// Points converts l to degrees.
+func (l Line) Points() []Point {
+	points := make([]Point, len(l))
+	for index, position := range l {
+		points[index] = position.Point()
+	}
+	return points
+}
+
+// EncodePolyline returns l as an encoded polyline of precision 5.
+func (l Line) EncodePolyline() string {
+	encoded := make([]byte, 0, polylineBytesPerPoint*len(l))
 	var previousLat, previousLng int
-	for _, point := range points {
-		lat := int(math.Round(point.Lat * polylineUnitsPerDegree))
-		lng := int(math.Round(point.Lng * polylineUnitsPerDegree))
+	for _, position := range l {
+		lat, lng := roundToPolylineUnits(position.Lat), roundToPolylineUnits(position.Lng)
 		encoded = polyline.EncodeInt(encoded, lat-previousLat)
 		encoded = polyline.EncodeInt(encoded, lng-previousLng)
 		previousLat, previousLng = lat, lng
 	}
 	return string(encoded)
+}
+
+// EncodePolyline returns points as an encoded polyline of precision 5.
+func EncodePolyline(points []Point) string {
+	return NewLine(points).EncodePolyline()
+}
+
+func roundToPolylineUnits(fixedUnits int32) int {
+	half := fixedUnitsPerPolylineUnit / 2
+	if fixedUnits < 0 {
+		half = -half
+	}
+	return (int(fixedUnits) + half) / fixedUnitsPerPolylineUnit
 }

@@ -3,7 +3,6 @@ package navigation
 import (
 	"math"
 
-	"ascent/internal/geo"
 	"ascent/internal/routing"
 )
 
@@ -39,7 +38,7 @@ func (s *Service) FindRoute(trip Trip) RouteResult {
 		return result
 	}
 	result.Route = &Route{
-		Polyline:        geo.EncodePolyline(route.Points),
+		Polyline:        route.Line.EncodePolyline(),
 		DistanceMeters:  int(math.Round(route.Meters)),
 		DurationSeconds: int(math.Round(route.Seconds)),
 		HasToll:         route.HasToll,

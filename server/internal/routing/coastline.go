@@ -19,7 +19,7 @@ const piecesPerStretch = 16
 
 // coastline holds the natural=coastline ways, cut into short stretches.
 type coastline struct {
-	stretches spatialIndex[[]geo.FixedPoint]
+	stretches spatialIndex[geo.Line]
 }
 
 func newCoastline(source *extract.Extract) *coastline {
@@ -29,10 +29,7 @@ func newCoastline(source *extract.Extract) *coastline {
 		if way.Tags.Find("natural") != "coastline" {
 			continue
 		}
-		line := make([]geo.FixedPoint, 0, len(way.NodeIDs))
-		for _, point := range source.ListWayPoints(way) {
-			line = append(line, point.Fixed())
-		}
+		line := geo.NewLine(source.ListWayPoints(way))
 		for start := 0; start < len(line)-1; start += piecesPerStretch {
 			stretch := line[start:min(start+piecesPerStretch+1, len(line))]
 			coast.stretches.insert(stretch, stretch)
@@ -48,7 +45,7 @@ func (c *coastline) separates(local plane, target geo.FixedPoint) bool {
 	lengthMeters := geo.DistanceMeters(local.origin, target.Point())
 
 	crossingCount, isFarFromShore := 0, false
-	c.stretches.visit(newLineBox([]geo.FixedPoint{local.origin.Fixed(), target}), func(stretch []geo.FixedPoint) {
+	c.stretches.visit(newLineBox(geo.Line{local.origin.Fixed(), target}), func(stretch geo.Line) {
 		for index := 1; index < len(stretch); index++ {
 			if share, crosses := findCrossing(end, local.project(stretch[index-1]), local.project(stretch[index])); crosses {
 				crossingCount++

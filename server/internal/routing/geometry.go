@@ -34,7 +34,7 @@ func (p plane) project(position geo.FixedPoint) orb.Point {
 
 // measureDistance returns the metres from the origin to the nearest point of line, and the index in
 // line at which the nearest straight piece starts.
-func (p plane) measureDistance(line []geo.FixedPoint) (meters float64, pieceIndex int) {
+func (p plane) measureDistance(line geo.Line) (meters float64, pieceIndex int) {
 	leastSquared := math.Inf(1)
 	previous := p.project(line[0])
 	for index, position := range line[1:] {
@@ -48,7 +48,7 @@ func (p plane) measureDistance(line []geo.FixedPoint) (meters float64, pieceInde
 }
 
 // findNearestPoint returns the point of line nearest to the origin, and its metres along line.
-func (p plane) findNearestPoint(line []geo.FixedPoint) (point geo.Point, offsetMeters float64) {
+func (p plane) findNearestPoint(line geo.Line) (position geo.FixedPoint, offsetMeters float64) {
 	_, pieceIndex := p.measureDistance(line)
 	from, to := line[pieceIndex], line[pieceIndex+1]
 	start, end := p.project(from), p.project(to)
@@ -58,15 +58,15 @@ func (p plane) findNearestPoint(line []geo.FixedPoint) (point geo.Point, offsetM
 		dotProduct := -start.X()*(end.X()-start.X()) - start.Y()*(end.Y()-start.Y())
 		share = min(max(dotProduct/lengthSquared, 0), 1)
 	}
-	point = interpolate(from.Point(), to.Point(), share)
-	return point, measureLength(line[:pieceIndex+1]) + geo.DistanceMeters(from.Point(), point)
+	point := interpolate(from.Point(), to.Point(), share)
+	return point.Fixed(), measureLength(line[:pieceIndex+1]) + geo.DistanceMeters(from.Point(), point)
 }
 
 func interpolate(from, to geo.Point, share float64) geo.Point {
 	return geo.Point{Lat: from.Lat + (to.Lat-from.Lat)*share, Lng: from.Lng + (to.Lng-from.Lng)*share}
 }
 
-func measureLength(line []geo.FixedPoint) float64 {
+func measureLength(line geo.Line) float64 {
 	meters := 0.0
 	for index := 1; index < len(line); index++ {
 		meters += geo.DistanceMeters(line[index-1].Point(), line[index].Point())
@@ -75,7 +75,7 @@ func measureLength(line []geo.FixedPoint) float64 {
 }
 
 // sampleHeading returns the compass degrees in which line leaves line[start], going by step.
-func sampleHeading(line []geo.FixedPoint, start, step int) int16 {
+func sampleHeading(line geo.Line, start, step int) int16 {
 	local := newPlane(line[start].Point())
 	var sample orb.Point
 	for index := start + step; index >= 0 && index < len(line); index += step {
@@ -87,7 +87,7 @@ func sampleHeading(line []geo.FixedPoint, start, step int) int16 {
 }
 
 // measurePieceHeading returns the compass degrees from line[pieceIndex] to the next point.
-func measurePieceHeading(line []geo.FixedPoint, pieceIndex int) int {
+func measurePieceHeading(line geo.Line, pieceIndex int) int {
 	return measureHeading(newPlane(line[pieceIndex].Point()).project(line[pieceIndex+1]))
 }
 

@@ -60,9 +60,17 @@ func (n *network) way(edge edgeID) *profile.Way {
 	return &n.ways[n.segment(edge).wayIndex]
 }
 
-func (n *network) geometry(id segmentID) []geo.FixedPoint {
+func (n *network) geometry(id segmentID) geo.Line {
 	first := n.segments[id].firstPoint
 	return n.points[first : first+n.segments[id].pointCount]
+}
+
+func (n *network) startPoint(edge edgeID) geo.FixedPoint {
+	line := n.geometry(edge.segmentID())
+	if edge.isReversed() {
+		return line[len(line)-1]
+	}
+	return line[0]
 }
 
 func (n *network) startJunction(edge edgeID) junctionID {

@@ -52,26 +52,21 @@ func findOffset(terminals []terminal, edge edgeID) float32 {
 	return terminals[index].offsetMeters
 }
 
-// findTravelledRange returns the metres along p.edges[index] at which p enters and leaves it.
-func (n *network) findTravelledRange(p *path, index int) (from, to float32) {
-	to = n.segment(p.edges[index]).meters
-	if index == 0 {
-		from = p.startOffset
-	}
-	if index == len(p.edges)-1 {
-		to = p.endOffset
-	}
-	return from, to
-}
-
+// measureTravelledMeters returns how much of p.edges[index] p covers.
 func (n *network) measureTravelledMeters(p *path, index int) float32 {
-	from, to := n.findTravelledRange(p, index)
-	return to - from
+	meters := n.segment(p.edges[index]).meters
+	if index == len(p.edges)-1 {
+		meters = p.endOffset
+	}
+	if index == 0 {
+		meters -= p.startOffset
+	}
+	return meters
 }
 
 // measurePath returns the route along p, without its steps.
 func (n *network) measurePath(p path) Route {
-	route := Route{Points: n.listPathPoints(&p), Seconds: float64(p.delaySeconds)}
+	route := Route{Line: n.traceLine(&p), Seconds: float64(p.delaySeconds)}
 	for index, edge := range p.edges {
 		way, meters := n.way(edge), n.measureTravelledMeters(&p, index)
 		route.Meters += float64(meters)
@@ -81,57 +76,34 @@ func (n *network) measurePath(p path) Route {
 	return route
 }
 
-func (n *network) listPathPoints(p *path) []geo.Point {
-	pointCount, last := 1, len(p.edges)-1
+// traceLine returns the geometry of p.
+func (n *network) traceLine(p *path) geo.Line {
+	pointCount := 1
 	for _, edge := range p.edges {
 		pointCount += int(n.segment(edge).pointCount) - 1
 	}
-	points := append(make([]geo.Point, 0, pointCount), p.snaps[forward].point)
-	points = n.appendTravelledPoints(points, p, 0)
-	for index := 1; index < last; index++ {
-		points = n.appendEdgePoints(points, p.edges[index])
-	}
-	if last > 0 {
-		points = n.appendTravelledPoints(append(points, n.edgePoint(p.edges[last], 0).Point()), p, last)
-	}
-	return append(points, p.snaps[backward].point)
-}
-
-// appendEdgePoints appends every point of edge but the last, with which the next edge starts.
-func (n *network) appendEdgePoints(points []geo.Point, edge edgeID) []geo.Point {
-	line := n.geometry(edge.segmentID())
-	if edge.isReversed() {
-		for _, position := range slices.Backward(line[1:]) {
-			points = append(points, position.Point())
-		}
-		return points
-	}
-	for _, position := range line[:len(line)-1] {
-		points = append(points, position.Point())
-	}
-	return points
-}
-
-// appendTravelledPoints appends the inner points of p.edges[index] that p passes.
-func (n *network) appendTravelledPoints(points []geo.Point, p *path, index int) []geo.Point {
-	edge := p.edges[index]
-	from, to := n.findTravelledRange(p, index)
-	offsetMeters := float32(0)
-	for position := int32(1); position < n.segment(edge).pointCount-1; position++ {
-		point := n.edgePoint(edge, position).Point()
-		offsetMeters += float32(geo.DistanceMeters(n.edgePoint(edge, position-1).Point(), point))
-		if offsetMeters > from && offsetMeters < to {
-			points = append(points, point)
+	line := make(geo.Line, 0, pointCount)
+	for _, edge := range p.edges {
+		// Each edge overwrites the point at which the one before it ended.
+		start := max(len(line)-1, 0)
+		line = append(line[:start], n.geometry(edge.segmentID())...)
+		if edge.isReversed() {
+			slices.Reverse(line[start:])
 		}
 	}
-	return points
+	lastEdgeStart := len(line) - int(n.segment(p.edges[len(p.edges)-1]).pointCount)
+	first := findPiece(line[:n.segment(p.edges[0]).pointCount], p.startOffset)
+	last := lastEdgeStart + findPiece(line[lastEdgeStart:], p.endOffset) + 1
+	line[first], line[last] = p.snaps[forward].point, p.snaps[backward].point
+	return line[first : last+1]
 }
 
-// edgePoint returns the point of edge at position, counted in the direction of travel.
-func (n *network) edgePoint(edge edgeID, position int32) geo.FixedPoint {
-	part := n.segment(edge)
-	if edge.isReversed() {
-		position = part.pointCount - 1 - position
+// findPiece returns the index in line at which the straight piece that holds offsetMeters starts.
+func findPiece(line geo.Line, offsetMeters float32) int {
+	for index := range len(line) - 2 {
+		if offsetMeters -= float32(measureLength(line[index : index+2])); offsetMeters < 0 {
+			return index
+		}
 	}
-	return n.points[part.firstPoint+position]
+	return len(line) - 2
 }

@@ -39,7 +39,7 @@ func TestDrivesAgreeWithReferenceSearch(t *testing.T) {
 				continue
 			}
 			require.NoError(t, err)
-			nodes := n.layout.NamePoints(route.Points)
+			nodes := n.layout.NamePoints(route.Line.Points())
 			require.Equal(t, []byte{start, destination}, []byte{nodes[0], nodes[len(nodes)-1]})
 			require.InDelta(t, expectedCost, n.measurePathCost(nodes), costToleranceSeconds, nodes)
 		}

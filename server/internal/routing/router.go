@@ -21,7 +21,7 @@ var (
 
 // Route is a way from a start to a destination, between the points where they snap to a street.
 type Route struct {
-	Points  []geo.Point
+	Line    geo.Line
 	Meters  float64
 	Seconds float64
 	HasToll bool

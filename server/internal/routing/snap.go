@@ -14,7 +14,7 @@ var snapRadii = []float64{15, 60, 200, MaxSnapMeters}
 // snap is the position on a segment that stands for a coordinate.
 type snap struct {
 	segment segmentID
-	point   geo.Point
+	point   geo.FixedPoint
 	// offsetMeters is measured along the segment, in the way's node order.
 	offsetMeters float32
 	// distanceMeters is the straight line from the coordinate to point.
@@ -71,14 +71,14 @@ func (r *Router) snapToSegment(local plane, id segmentID, limitMeters float64) (
 		return snap{}, false
 	}
 	point, offsetMeters := local.findNearestPoint(line)
-	if distanceMeters > minChannelMeters && r.coast.separates(local, point.Fixed()) {
+	if distanceMeters > minChannelMeters && r.coast.separates(local, point) {
 		return snap{}, false
 	}
 	result := snap{segment: id, point: point, offsetMeters: float32(offsetMeters), distanceMeters: distanceMeters}
 	if lengthMeters := r.streets.segments[id].meters; result.offsetMeters < junctionSnapMeters {
-		result.point, result.offsetMeters = line[0].Point(), 0
+		result.point, result.offsetMeters = line[0], 0
 	} else if result.offsetMeters > lengthMeters-junctionSnapMeters {
-		result.point, result.offsetMeters = line[len(line)-1].Point(), lengthMeters
+		result.point, result.offsetMeters = line[len(line)-1], lengthMeters
 	}
 	return result, true
 }

@@ -15,7 +15,7 @@ func TestRouteStartsAtNearestPointOfSegment(t *testing.T) {
 		  1
 		A-2---B`).AddWays("AB", road)
 	route := newDrives(t, layout).requireRoute('1', 'B')
-	assert.Equal(t, "2B", layout.NamePoints(route.Points))
+	assert.Equal(t, "2B", layout.NamePoints(route.Line.Points()))
 	assert.InDelta(t, 200, route.Meters, 0.5)
 }
 
@@ -114,5 +114,15 @@ func TestAnchorOnFragmentUsesConnectedStreet(t *testing.T) {
 	router := NewDriveRouter(layout.BuildExtract())
 	route, err := router.FindRoute(router.NewEndpoint(layout.Point('E')), router.NewAnchor(layout.Point('1')))
 	require.NoError(t, err)
-	assert.Equal(t, "ED2", layout.NamePoints(route.Points))
+	assert.Equal(t, "ED2", layout.NamePoints(route.Line.Points()))
+}
+
+func TestRouteLineIsCutAtBothEndsOfBendingSegments(t *testing.T) {
+	walks := newWalks(t, extracttest.Draw(50, `
+		A-B     G-H
+		  1     2
+		  C-D-E-F`).AddWays("ABCD HGFED", footway))
+	assert.Equal(t, "1CDEF2", walks.listNodes('1', '2'))
+	assert.Equal(t, "2FEDC1", walks.listNodes('2', '1'))
+	assert.Equal(t, "2FE", walks.listNodes('2', 'E'))
 }

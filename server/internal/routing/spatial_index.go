@@ -12,7 +12,7 @@ type box struct {
 	low, high [2]float32
 }
 
-func newLineBox(line []geo.FixedPoint) box {
+func newLineBox(line geo.Line) box {
 	low, high := line[0], line[0]
 	for _, position := range line {
 		low = geo.FixedPoint{Lat: min(low.Lat, position.Lat), Lng: min(low.Lng, position.Lng)}
@@ -42,7 +42,7 @@ type spatialIndex[T any] struct {
 	tree rtree.RTreeGN[float32, T]
 }
 
-func (i *spatialIndex[T]) insert(line []geo.FixedPoint, item T) {
+func (i *spatialIndex[T]) insert(line geo.Line, item T) {
 	bounds := newLineBox(line)
 	i.tree.Insert(bounds.low, bounds.high, item)
 }

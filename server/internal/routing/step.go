@@ -59,7 +59,7 @@ func (n *network) listSteps(p path, style stepStyle) []Step {
 	return append(steps, Step{
 		Maneuver: Arrive,
 		Street:   n.way(p.edges[len(p.edges)-1]).Name,
-		Point:    p.snaps[backward].point.Fixed().Point(),
+		Point:    p.snaps[backward].point.Point(),
 	})
 }
 
@@ -67,7 +67,7 @@ func (n *network) listSteps(p path, style stepStyle) []Step {
 func (n *network) listDraftSteps(p *path) []draftStep {
 	drafts := make([]draftStep, 0, len(p.edges)/typicalEdgesPerStep+1)
 	first := p.edges[0]
-	current := draftStep{maneuver: Depart, edge: first, way: n.way(first), point: p.snaps[forward].point.Fixed()}
+	current := draftStep{maneuver: Depart, edge: first, way: n.way(first), point: p.snaps[forward].point}
 	if kind := current.way.Kind; kind.ChangesLevel() {
 		drafts = append(drafts, current)
 		current.maneuver = maneuverByKind[kind]
@@ -78,7 +78,7 @@ func (n *network) listDraftSteps(p *path) []draftStep {
 		from, to := p.edges[index-1], p.edges[index]
 		if maneuver := n.chooseManeuver(&current, from, to); maneuver != noManeuver {
 			drafts = append(drafts, current)
-			current = draftStep{maneuver: maneuver, edge: to, way: n.way(to), point: n.edgePoint(to, 0), degrees: n.measureTurn(from, to)}
+			current = draftStep{maneuver: maneuver, edge: to, way: n.way(to), point: n.startPoint(to), degrees: n.measureTurn(from, to)}
 		} else if current.maneuver == Roundabout && n.way(from).Kind == profile.Roundabout {
 			n.passRoundaboutJunction(&current, from, to)
 		}
@@ -105,7 +105,7 @@ func (n *network) measureDepartureHeading(p *path, edge edgeID) int {
 	if edge != p.edges[0] {
 		return n.startHeading(edge)
 	}
-	line, local := n.geometry(edge.segmentID()), newPlane(p.snaps[forward].point)
+	line, local := n.geometry(edge.segmentID()), newPlane(p.snaps[forward].point.Point())
 	_, pieceIndex := local.measureDistance(line)
 	heading := measurePieceHeading(line, pieceIndex)
 	if edge.isReversed() {

@@ -47,7 +47,7 @@ func (s trips) requireRoute(from, to rune) Route {
 // listNodes returns the names of the nodes that the route passes.
 func (s trips) listNodes(from, to rune) string {
 	s.t.Helper()
-	return s.layout.NamePoints(s.requireRoute(from, to).Points)
+	return s.layout.NamePoints(s.requireRoute(from, to).Line.Points())
 }
 
 func (s trips) findError(from, to rune) error {

@@ -57,7 +57,7 @@ func (w *Walker) FindWalk(from, to geo.Point, stepFree bool) (Walk, error) {
 	route := router.streets.measurePath(found)
 	offStreetMeters := found.snaps[forward].distanceMeters + found.snaps[backward].distanceMeters
 	return Walk{
-		Points:  slices.Concat([]geo.Point{from}, route.Points, []geo.Point{to}),
+		Points:  slices.Concat([]geo.Point{from}, route.Line.Points(), []geo.Point{to}),
 		Meters:  route.Meters + offStreetMeters,
 		Seconds: route.Seconds + offStreetMeters*profile.WalkSecondsPerMeter,
 	}, nil
