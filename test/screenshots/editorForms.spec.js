@@ -17,13 +17,16 @@ function createRecordOpener(contentType, englishName) {
   };
 }
 
+const SHORT_FORM_TYPES = ['building-facts', 'destinations', 'holidays', 'lobby-zones', 'periodicals'];
+const scrollToEnd = ({ driver, t }) => scrollToTop(driver.getControl(t('editor.fields.published'), 'switch'));
+
 for (const contentType of CONTENT_TYPES) {
   captureConsoleScreen(
     `form-${contentType}`,
     { open: createRecordOpener(contentType) },
     {
       top: {},
-      end: ({ driver, t }) => scrollToTop(driver.getControl(t('editor.fields.published'), 'switch')),
+      ...(!SHORT_FORM_TYPES.includes(contentType) && { end: scrollToEnd }),
     },
   );
 }
@@ -62,7 +65,7 @@ captureConsoleScreen(
   { open: createRecordOpener('routes', 'Mid Zone Lobby') },
   {
     steps: ({ driver, t }) =>
-      scrollToTop(driver.getControl(t('editor.steps.title', { number: 1 }), 'heading')),
+      scrollToTop(driver.getControl(new RegExp(`^${t('editor.fields.steps')}$`), 'heading')),
     preview: ({ driver }) => driver.pressAction('editor.steps.preview'),
     delete: ({ driver }) => driver.pressAction('editor.types.routes.delete'),
   },

@@ -22,8 +22,10 @@ export default function HistoryScreen({ route }) {
   const [selectedEntry, setSelectedEntry] = useState(null);
   const entries = query.data?.pages.flatMap(({ items }) => items) ?? [];
 
-  const describeChange = ({ action, editorEmail, createdAt }) =>
-    joinDetails(t(`editor.history.actions.${action}`, { editorEmail }), formatTimestamp(createdAt, now, t));
+  function describeChange({ type, action, editorEmail, createdAt }) {
+    const details = joinDetails(t(`editor.types.${type}.title`), formatTimestamp(createdAt, now, t));
+    return `${t(`editor.history.actions.${action}`, { editorEmail })}\n${details}`;
+  }
 
   const getRowProps = (entry) => ({
     icon: entry.action === 'delete' ? 'trash-outline' : EDITOR_TYPES[entry.type].icon,

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
 import SignInView from '../../components/editor/session/SignInView';
-import EmptyState from '../../components/EmptyState';
+import RowCard from '../../components/RowCard';
 import Screen from '../../components/Screen';
 import { useLocale } from '../../hooks/useLocale';
 import { restoreSession } from '../../services/editor/sessionApi';
@@ -36,10 +36,12 @@ export default function SignInScreen({ navigation }) {
     <SignInView
       title={title}
       introduction={
-        <EmptyState
+        <RowCard
+          isHighlighted
+          hasChevron={false}
           icon="key-outline"
           title={t('editor.session.welcome')}
-          message={t('editor.session.welcomeHint')}
+          subtitle={t('editor.session.welcomeHint')}
         />
       }
     >

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import AccountSheet from '../../components/editor/accounts/AccountSheet';
 import InvitationSheet from '../../components/editor/accounts/InvitationSheet';
@@ -10,6 +9,7 @@ import { ROLE_ICONS } from '../../config/editorTypes';
 import { useLocale } from '../../hooks/useLocale';
 import { useListAccountsQuery } from '../../services/editor/accountsApi';
 import { layout } from '../../styles/layout';
+import { joinDetails } from '../../utils/formatters';
 
 /** The editors' accounts, for an admin. */
 export default function TeamScreen() {
@@ -24,8 +24,7 @@ export default function TeamScreen() {
     icon: ROLE_ICONS[role],
     tone: invited ? 'neutral' : 'primary',
     title: email,
-    subtitle: t(`editor.roles.${role}.title`),
-    trailing: invited && <Badge label={t('editor.team.invited')} />,
+    subtitle: joinDetails(t(`editor.roles.${role}.title`), invited && t('editor.team.invited')),
     onPress: () => setSelectedId(id),
   });
 

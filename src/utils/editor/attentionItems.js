@@ -1,5 +1,5 @@
 import { MAX_PUBLISHED_RESTAURANT_COUNT } from '../../config/editorLimits';
-import { formatCalendarDate } from '../formatters';
+import { formatCalendarDate, joinDetails } from '../formatters';
 
 /** True while a type that the guide needs has nothing published: the list is then the set-up checklist. */
 export const isSetUpIncomplete = (items) => items.some(({ code }) => code === 'nothing_published');
@@ -19,7 +19,9 @@ export function describeAttentionItem(item, { t, localize }) {
   };
   const translate = (part) =>
     t([`editor.attention.codes.${item.code}.${part}`, `editor.attention.codes.unknown.${part}`], values);
-  return { title: translate('title'), hint: translate('hint') };
+  // A zone, a destination and a route often share one name.
+  const typeName = item.recordId && t(`editor.types.${item.type}.title`);
+  return { title: translate('title'), hint: joinDetails(typeName, translate('hint')) };
 }
 
 /** Returns the arguments of `navigate` for the screen where `item` is fixed, or null if the console has none. */

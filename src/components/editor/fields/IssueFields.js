@@ -15,7 +15,7 @@ export default function IssueFields() {
       <DateField name="issueDate" />
       <SectionLabel>{t('editor.sections.files')}</SectionLabel>
       <FileField name="pdfUrl" kind="pdf" />
-      <FileField name="coverUrl" />
+      <FileField name="coverUrl" isCompact />
     </>
   );
 }

@@ -5,7 +5,20 @@ import { useLocale } from '../../../hooks/useLocale';
 import { useDeleteRecordMutation, useLazyListReferrersQuery } from '../../../services/editor/recordsApi';
 import { describeError } from '../../../utils/editor/errorMessages';
 import { getRecordLabel, joinLabels } from '../../../utils/editor/recordLabels';
+import { joinDetails } from '../../../utils/formatters';
 import BusyIconButton from './BusyIconButton';
+
+function describeDeletion(referrers, { t, localize }) {
+  // A record that refers through two fields is listed once.
+  const linesById = new Map(
+    referrers.map(({ recordId, type, label }) => [
+      recordId,
+      `• ${joinDetails(localize(label), t(`editor.types.${type}.title`))}`,
+    ]),
+  );
+  const list = [...linesById.values()].join('\n');
+  return list ? t('editor.deletion.referredMessage', { list }) : t('editor.deletion.message');
+}
 
 /** Asks first, naming the records that refer to `record`, then deletes it. */
 export default function DeleteRecordButton({ contentType, record, onDeleted }) {
@@ -19,15 +32,17 @@ export default function DeleteRecordButton({ contentType, record, onDeleted }) {
 
   async function deleteAfterConfirmation() {
     const referrers = await fetchReferrers(target).unwrap();
-    const labelsById = new Map(referrers.map(({ recordId, label }) => [recordId, label]));
-    const names = joinLabels([...labelsById.values()], locale);
-    if (names && contentType === 'periodicals') {
+    if (referrers.length > 0 && contentType === 'periodicals') {
+      const names = joinLabels(
+        referrers.map(({ label }) => label),
+        locale,
+      );
       setError('root', { message: t('editor.deletion.hasIssues', { names }) });
       return;
     }
     const isConfirmed = await confirm({
       title: t('editor.deletion.title', { name: localize(getRecordLabel(record)) }),
-      message: t(names ? 'editor.deletion.referredMessage' : 'editor.deletion.message', { names }),
+      message: describeDeletion(referrers, locale),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

@@ -19,20 +19,28 @@ export default function SnapshotFields({ contentType, snapshot, previousSnapshot
   const { data: referencedRecords = [] } = useListRecordsQuery(REFERENCED_TYPES[contentType] ?? 'routes');
   const labelsById = new Map(referencedRecords.map((record) => [record.id, getRecordLabel(record)]));
   const fields = Object.keys(EDITOR_TYPES[contentType].blankValues);
+  const rows = describeSnapshot(fields, snapshot, previousSnapshot, { t, localize, labelsById });
   return (
     <ListGroup>
-      {describeSnapshot(fields, snapshot, previousSnapshot, { t, localize, labelsById }).map(
-        ({ field, text, isChanged }) => (
-          <View key={field} accessible style={styles.field}>
-            <View style={layout.wrappingRow}>
-              <AppText variant="caption">{t(`editor.fields.${field}`)}</AppText>
-              {isChanged && <Badge tone="primary" label={t('editor.history.changed')} />}
-            </View>
-            <AppText>{text}</AppText>
-          </View>
-        ),
-      )}
+      {rows.map((row) => (
+        <SnapshotField key={row.field} {...row} />
+      ))}
     </ListGroup>
+  );
+}
+
+function SnapshotField({ field, text, isChanged }) {
+  const { t } = useLocale();
+  const label = t(`editor.fields.${field}`);
+  const badge = t('editor.history.changed');
+  return (
+    <View accessible aria-label={`${isChanged ? `${label}, ${badge}` : label}: ${text}`} style={styles.field}>
+      <View style={layout.wrappingRow}>
+        <AppText variant="caption">{label}</AppText>
+        {isChanged && <Badge tone="primary" label={badge} />}
+      </View>
+      <AppText>{text}</AppText>
+    </View>
   );
 }
 

@@ -1,12 +1,12 @@
 import { useLocale } from '../../../hooks/useLocale';
 import ChoiceField from './ChoiceField';
 
-/** A required choice among the keys of `icons`. */
-export default function EnumField({ name, icons }) {
+/** A required choice among `values`, each with its entry in `icons`. */
+export default function EnumField({ name, icons, values = Object.keys(icons) }) {
   const { t } = useLocale();
-  const options = Object.entries(icons).map(([value, icon]) => ({
+  const options = values.map((value) => ({
     value,
-    icon,
+    icon: icons[value],
     title: t(`editor.choices.${name}.${value}`),
   }));
   return <ChoiceField name={name} options={options} />;

@@ -1,77 +1,51 @@
-import { useEffect, useRef } from 'react';
-import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { useFileUpload } from '../../../hooks/editor/useFileUpload';
+import { useFileField } from '../../../hooks/editor/useFileField';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { useLocale } from '../../../hooks/useLocale';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { layout } from '../../../styles/layout';
 import { radii, spacing } from '../../../styles/metrics';
 import IconButton from '../../IconButton';
-import IconTile from '../../IconTile';
 import ListRow from '../../ListRow';
 import ServerImage from '../../ServerImage';
 import UploadProgress from '../UploadProgress';
 import FieldGroup from './FieldGroup';
 
-/** The URL of an uploaded file: an optional `image`, or a required `pdf`. */
-export default function FileField({ name, kind = 'image', label, spokenLabel, hint }) {
+/** The URL of an uploaded file: an optional `image`, or a required `pdf`. `isCompact` shows a thumbnail. */
+export default function FileField({ name, kind = 'image', isCompact = false, label, spokenLabel, hint }) {
   const { t } = useLocale();
   const styles = useStyles();
-  const upload = useFileUpload(kind);
-  const isRequired = kind === 'pdf';
-
-  function validateFile(url) {
-    if (upload.isUploading) {
-      return t('editor.files.waitForUpload');
-    }
-    return Boolean(url) || !isRequired || t('editor.files.required');
-  }
-
-  const { field, fieldState } = useController({ name, rules: { validate: validateFile } });
-  // A step that is reordered during its upload changes `name`, and with it `field.onChange`.
-  const onChangeRef = useRef(null);
-  useEffect(() => {
-    onChangeRef.current = field.onChange;
-  });
-
-  async function replaceFile() {
-    const file = await upload.uploadPickedFile();
-    if (file) {
-      onChangeRef.current(file.url);
-    }
-  }
-
+  const isTextLarge = useIsTextLarge();
+  const { url, isInvalid, upload, replaceFile, removeFile } = useFileField(name, kind, kind === 'pdf');
+  const hasImage = kind === 'image' && Boolean(url);
+  const hasThumbnail = hasImage && isCompact && !isTextLarge;
+  const renderImage = (style) => <ServerImage path={url} fallbackIcon="image-outline" style={style} />;
+  const iconProps = url ? { icon: 'checkmark', tone: 'success' } : { icon: 'cloud-upload-outline' };
   const title = label ?? t(`editor.fields.${name}`);
-  const action = t(`editor.files.${kind}.${field.value ? 'replace' : 'add'}`);
+  const action = t(`editor.files.${kind}.${url ? 'replace' : 'add'}`);
+
   return (
-    <FieldGroup names={upload.errorMessage ? [] : [name]} hint={upload.errorMessage ? null : hint}>
-      <View style={[styles.frame, !field.value && styles.empty, fieldState.invalid && styles.invalid]}>
-        {kind === 'image' && Boolean(field.value) && (
-          <ServerImage path={field.value} fallbackIcon="image-outline" style={styles.image} />
-        )}
+    <FieldGroup names={[name]} hint={hint}>
+      <View style={[styles.frame, !url && styles.empty, isInvalid && styles.invalid]}>
+        {hasImage && !hasThumbnail && renderImage(styles.image)}
         <View style={[layout.row, styles.controls]}>
           <ListRow
+            {...(hasThumbnail ? { leading: renderImage(styles.thumbnail) } : iconProps)}
             title={title}
             subtitle={action}
             aria-label={`${spokenLabel ?? title}: ${action}`}
-            leading={
-              <IconTile
-                icon={field.value ? 'checkmark' : 'cloud-upload-outline'}
-                tone={field.value ? 'success' : 'primary'}
-              />
-            }
             hasChevron={false}
             disabled={upload.isUploading}
             onPress={replaceFile}
             style={layout.fill}
           />
-          {Boolean(field.value) && !isRequired && (
+          {hasImage && (
             <IconButton
               icon="trash-outline"
               color="error"
               label={t('editor.form.remove', { label: spokenLabel ?? title })}
-              onPress={() => field.onChange(null)}
+              onPress={removeFile}
             />
           )}
         </View>
@@ -92,5 +66,6 @@ const useStyles = createThemedStyles((colors) => ({
   empty: { borderStyle: 'dashed' },
   invalid: { borderColor: colors.error },
   image: { aspectRatio: 16 / 9 },
+  thumbnail: { width: 56, height: 56, borderRadius: radii.badge },
   controls: { paddingHorizontal: spacing.gap },
 }));

@@ -66,7 +66,7 @@ function StepCard({ list, index }) {
         lengthLimit={MAX_TEXT_LENGTH.short}
         isOptional
       />
-      <FileField name={`steps.${index}.imageUrl`} {...createLabels(t('editor.fields.photoUrl'))} />
+      <FileField name={`steps.${index}.imageUrl`} isCompact {...createLabels(t('editor.fields.photoUrl'))} />
     </ListItemCard>
   );
 }

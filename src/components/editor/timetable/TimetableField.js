@@ -71,7 +71,7 @@ export default function TimetableField({ name }) {
         />
       </WrappingColumns>
       <TimetableImport onImport={(departures) => field.onChange(applyImport(field.value, departures))} />
-      {openSheet === 'type' && <TypeTimesSheet existingTimes={times} {...sheetProps} />}
+      <TypeTimesSheet isOpen={openSheet === 'type'} existingTimes={times} {...sheetProps} />
       {openSheet === 'fill' && <FillRangeSheet {...sheetProps} />}
     </>
   );

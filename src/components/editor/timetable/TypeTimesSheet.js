@@ -6,7 +6,8 @@ import TextField from '../inputs/TextField';
 import AddTimesSheet from './AddTimesSheet';
 import { TIME_INPUT_PROPS } from './timeInputProps';
 
-export default function TypeTimesSheet({ existingTimes, onAdd, ...sheetProps }) {
+/** Stays mounted while closed, so that closing it by mistake keeps the typed times. */
+export default function TypeTimesSheet({ isOpen, existingTimes, onAdd, ...sheetProps }) {
   const { t } = useLocale();
   const form = useForm({ defaultValues: { text: '' } });
   const { times = [] } = parseTimeList(useWatch({ control: form.control, name: 'text' }), existingTimes);
@@ -16,12 +17,20 @@ export default function TypeTimesSheet({ existingTimes, onAdd, ...sheetProps }) 
     return !invalidText || t('editor.importErrors.invalid_time', { value: invalidText });
   }
 
+  function addTimes() {
+    form.reset();
+    onAdd(times);
+  }
+
+  if (!isOpen) {
+    return null;
+  }
   return (
     <FormProvider {...form}>
       <AddTimesSheet
         title={t('editor.timetable.type')}
         times={times}
-        onSubmit={form.handleSubmit(() => onAdd(times))}
+        onSubmit={form.handleSubmit(addTimes)}
         {...sheetProps}
       >
         <TextField

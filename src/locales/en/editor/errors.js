@@ -69,7 +69,7 @@ export default {
     no_holidays: 'No holidays were found.',
     recurring_event: '“{{value}}” is a repeating event. List each date instead.',
     repeated_day_type: '“{{value}}” appears twice. If these are two directions, keep one.',
-    table_too_large: 'The table has more than 5,000 rows or 100 columns.',
+    table_too_large: 'The table has more than 5,000 rows, 100 columns or 50,000 cells.',
     too_many_departures: 'A line can have at most {{value}} departures.',
     unknown_day_type: '“{{value}}” is not Weekday, Saturday or Sunday/holiday.',
     unsupported_format: 'This kind of file cannot be imported. Save it as .xlsx or “CSV UTF-8”.',

@@ -42,7 +42,7 @@ export default {
     hasIssues: 'Delete or move this periodical’s issues first: {{names}}.',
     message: 'It disappears from the app at once. You can restore it from History.',
     referredMessage:
-      'It is used by {{names}}, which will lose the link. You can restore it from History, but you would have to link it again.',
+      'These use it, and will lose their link to it:\n{{list}}\n\nYou can restore it from History, but not the links.',
     title: 'Delete “{{name}}”?',
   },
   fields: {
@@ -116,7 +116,7 @@ export default {
   },
   form: {
     addFirst: 'Add one under {{type}} in the console first.',
-    checkFields: 'Not saved. Check the fields marked in red.',
+    checkFields: 'Not saved. Check the marked fields.',
     choose: 'Choose',
     chooseDate: 'Choose a date.',
     chooseOne: 'Choose one.',
@@ -161,7 +161,7 @@ export default {
     sortOrder: 'The lowest number comes first.',
     stepFree: 'No stairs or escalators on this route',
     stepFreeRouteId: 'Shown instead to visitors who ask for step-free routes.',
-    suspendedLineIds: 'A ticked line shows no next departure while this notice is on.',
+    suspendedLineIds: 'Ticked lines show no next departure during the notice.',
     towerPosition: 'Where the tower’s pin stands on the map.',
     walkEntrance: 'The main doors. Walking directions end here.',
   },

@@ -21,16 +21,16 @@ export default {
         title_single: 'No lobby zone serves level {{levelFrom}}',
         hint: 'Add a lobby zone, or a destination on each level.',
       },
-      missing_chinese: { title: '{{name}} has no Chinese', hint: 'Fill in: {{field}}' },
+      missing_chinese: { title: '{{name}} has no Chinese', hint: 'Fill it in under “{{field}}”.' },
       no_hotel_zone: {
         title: 'The hotel has no lobby zone',
         hint: 'Add a zone for levels {{levelFrom}}–{{levelTo}}.',
       },
       route_unpublished: {
         title: '{{name}} uses a draft route',
-        hint: 'Publish the route, or choose another for: {{field}}',
+        hint: 'Publish it, or change “{{field}}”.',
       },
-      route_unset: { title: '{{name}} has no route', hint: 'Choose one for: {{field}}' },
+      route_unset: { title: '{{name}} has no route', hint: 'Choose one under “{{field}}”.' },
       route_without_steps: { title: '{{name}} has no steps', hint: 'Add the steps that a visitor follows.' },
       too_few_restaurants: {
         title: '{{count}} of {{limit}} restaurants published',
@@ -68,7 +68,7 @@ export default {
     restored: 'Restored. Visitors see this version now.',
     restoredDraft: 'Restored as a draft',
     showEarlier: 'Show earlier changes',
-    summary: 'See who changed what, and restore it',
+    summary: 'Who changed what, and when',
     uploaded: 'Uploaded',
     yes: 'Yes',
     actions: {

@@ -7,7 +7,7 @@ export default {
     rowError: 'Row {{row}}: {{cause}}',
     holidays: {
       title: 'Import holidays',
-      hint: 'Choose the iCal or JSON file of public holidays from 1823, or a CSV with Date and Name columns, day before month. Import the English file and then the Chinese one to fill both names.',
+      hint: 'Choose the iCal or JSON file of public holidays from 1823.gov.hk, or a CSV with Date and Name columns, day before month. Import the English file and then the Chinese one to fill both names.',
       previewHint:
         'New dates are published at once. A date that is already listed only gains a missing name.',
       result: '{{createdCount}} added, {{updatedCount}} updated, {{unchangedCount}} already there',

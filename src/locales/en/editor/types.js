@@ -1,11 +1,11 @@
 export default {
   building: {
-    title: 'Building',
+    title: 'Building details',
     delete: 'Delete building',
     edit: 'Edit building',
     new: 'New building',
     purpose: 'Its name, address and entrances. Directions lead here.',
-    setUp: 'Enter the building',
+    setUp: 'Describe the building',
   },
   'building-facts': {
     title: 'Building facts',

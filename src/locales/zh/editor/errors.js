@@ -66,7 +66,7 @@ export default {
     no_holidays: '找不到任何假期。',
     recurring_event: '「{{value}}」是重複活動，請逐一列出日期。',
     repeated_day_type: '「{{value}}」出現了兩次。如屬兩個方向，請只保留一個。',
-    table_too_large: '表格超過 5,000 行或 100 欄。',
+    table_too_large: '表格超過 5,000 行、100 欄或 50,000 個儲存格。',
     too_many_departures: '每條路線最多 {{value}} 個班次。',
     unknown_day_type: '「{{value}}」不是平日、星期六或星期日及公眾假期。',
     unsupported_format: '無法匯入這類檔案，請另存為 .xlsx 或「CSV UTF-8」。',

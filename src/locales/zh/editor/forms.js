@@ -41,7 +41,8 @@ export default {
     done: '已刪除，可在修改紀錄中還原。',
     hasIssues: '請先刪除或移走此刊物的期數：{{names}}。',
     message: '此項目會即時從應用程式中消失。你可在修改紀錄中還原。',
-    referredMessage: '以下項目正在使用它，刪除後會失去連結：{{names}}。你可在修改紀錄中還原，但須重新連結。',
+    referredMessage:
+      '以下項目正在使用它，刪除後會失去連結：\n{{list}}\n\n你可在修改紀錄中還原，但須重新連結。',
     title: '刪除「{{name}}」？',
   },
   fields: {
@@ -115,7 +116,7 @@ export default {
   },
   form: {
     addFirst: '請先在內容管理的「{{type}}」中新增。',
-    checkFields: '未有儲存，請檢查以紅色標示的欄位。',
+    checkFields: '未有儲存，請檢查有標示的欄位。',
     choose: '請選擇',
     chooseDate: '請選擇日期。',
     chooseOne: '請選擇一項。',

@@ -21,13 +21,13 @@ export default {
         title_single: '{{levelFrom}} 樓未有大堂分區',
         hint: '請新增大堂分區，或為每層新增目的地。',
       },
-      missing_chinese: { title: '「{{name}}」欠缺中文', hint: '請填寫：{{field}}' },
+      missing_chinese: { title: '「{{name}}」欠缺中文', hint: '請在「{{field}}」中補上。' },
       no_hotel_zone: {
         title: '酒店未有大堂分區',
         hint: '請為 {{levelFrom}}–{{levelTo}} 樓新增分區。',
       },
-      route_unpublished: { title: '「{{name}}」的路線仍是草稿', hint: '請發佈該路線，或另選：{{field}}' },
-      route_unset: { title: '「{{name}}」未有路線', hint: '請選擇：{{field}}' },
+      route_unpublished: { title: '「{{name}}」的路線仍是草稿', hint: '請發佈該路線，或更改「{{field}}」。' },
+      route_unset: { title: '「{{name}}」未有路線', hint: '請在「{{field}}」中選擇。' },
       route_without_steps: { title: '「{{name}}」未有步驟', hint: '請加入訪客要跟隨的步驟。' },
       too_few_restaurants: {
         title: '{{limit}} 間餐廳中已發佈 {{count}} 間',
@@ -60,7 +60,7 @@ export default {
     restored: '已還原，訪客現在會看到此版本。',
     restoredDraft: '已還原為草稿',
     showEarlier: '顯示較早的修改',
-    summary: '查看誰改了甚麼，並可還原',
+    summary: '查看誰在何時改了甚麼',
     uploaded: '已上載',
     yes: '是',
     actions: {
