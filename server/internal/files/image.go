@@ -4,11 +4,13 @@ import (
 	"bytes"
 	"image"
 	"image/color"
+	"image/jpeg"
+	"image/png"
 	"io"
 	"net/http"
 
 	"github.com/kovidgoyal/imaging"
-	"github.com/kovidgoyal/imaging/prism/meta/autometa"
+	"golang.org/x/image/webp"
 
 	"ascent/internal/apperror"
 )
@@ -22,38 +24,53 @@ const (
 
 var errDamagedImage = apperror.New(http.StatusBadRequest, "damaged_file", "the image cannot be decoded")
 
+// imageFormat is an accepted format. Its decoder reads one frame and converts no colour profile.
+type imageFormat struct {
+	decode       func(io.Reader) (image.Image, error)
+	decodeConfig func(io.Reader) (image.Config, error)
+	// The EXIF data starts exifOffset bytes after exifMarker.
+	exifMarker string
+	exifOffset int
+}
+
+var imageFormats = map[string]imageFormat{
+	"image/jpeg": {decode: jpeg.Decode, decodeConfig: jpeg.DecodeConfig, exifMarker: "Exif\x00\x00"},
+	"image/png":  {decode: png.Decode, decodeConfig: png.DecodeConfig, exifMarker: "eXIf"},
+	"image/webp": {decode: webp.Decode, decodeConfig: webp.DecodeConfig, exifMarker: "EXIF", exifOffset: 4},
+}
+
 // saveImage stores an upright JPEG on a white background, with no metadata.
-func (s *Store) saveImage(source io.Reader) (File, error) {
+func (s *Store) saveImage(format imageFormat, source io.Reader) (File, error) {
 	data, err := io.ReadAll(io.LimitReader(source, maxImageMebibytes<<20+1))
 	if err != nil {
 		return File{}, err
 	}
-	if err := checkImageSize(data); err != nil {
+	if err := format.checkSize(data); err != nil {
 		return File{}, err
 	}
 
 	s.decodeMutex.Lock()
 	defer s.decodeMutex.Unlock()
-	decoded, err := decodeImage(data)
+	decoded, err := format.decode(bytes.NewReader(data))
 	if err != nil {
 		return File{}, errDamagedImage
 	}
 	resized := imaging.Fit(decoded, maxStoredSide, maxStoredSide, imaging.CatmullRom)
 	background := imaging.New(resized.Bounds().Dx(), resized.Bounds().Dy(), color.White)
-	flattened := imaging.OverlayCenter(background, resized, 1)
+	upright := correctOrientation(imaging.OverlayCenter(background, resized, 1), format.findExif(data))
 
 	var encoded bytes.Buffer
-	if err := imaging.Encode(&encoded, flattened, imaging.JPEG, imaging.JPEGQuality(jpegQuality)); err != nil {
+	if err := imaging.Encode(&encoded, upright, imaging.JPEG, imaging.JPEGQuality(jpegQuality)); err != nil {
 		return File{}, err
 	}
 	return s.write(Image, &encoded)
 }
 
-func checkImageSize(data []byte) error {
+func (f imageFormat) checkSize(data []byte) error {
 	if len(data) > maxImageMebibytes<<20 {
 		return apperror.New(http.StatusRequestEntityTooLarge, "file_too_large", "the image exceeds %d MiB", maxImageMebibytes)
 	}
-	config, _, err := image.DecodeConfig(bytes.NewReader(data))
+	config, err := f.decodeConfig(bytes.NewReader(data))
 	if err != nil || config.Width == 0 || config.Height == 0 {
 		return errDamagedImage
 	}
@@ -62,24 +79,4 @@ func checkImageSize(data []byte) error {
 			"the image is %d by %d pixels, which exceeds %d megapixels", config.Width, config.Height, maxImageMegapixels)
 	}
 	return nil
-}
-
-func decodeImage(data []byte) (image.Image, error) {
-	if !isStillImageWithExif(data) {
-		decoded, _, err := image.Decode(bytes.NewReader(data))
-		return decoded, err
-	}
-	return imaging.Decode(bytes.NewReader(data),
-		imaging.ColorSpace(imaging.NO_CHANGE_OF_COLORSPACE), imaging.Backends(imaging.GO_IMAGE))
-}
-
-// isStillImageWithExif reports whether imaging.Decode is needed, to apply the orientation, and is
-// safe: it fails on damaged EXIF, and it holds every frame of an animation in memory.
-func isStillImageWithExif(data []byte) bool {
-	metadata, _, err := autometa.Load(bytes.NewReader(data))
-	if err != nil || metadata == nil || metadata.HasFrames {
-		return false
-	}
-	exif, err := metadata.Exif()
-	return err == nil && exif != nil
 }

@@ -85,15 +85,15 @@ func (s *Store) Save(source io.Reader) (File, error) {
 	if err != nil && !errors.Is(err, io.EOF) {
 		return File{}, err
 	}
-	switch contentType := http.DetectContentType(head); contentType {
-	case "application/pdf":
+	contentType := http.DetectContentType(head)
+	if contentType == "application/pdf" {
 		return s.write(PDF, reader)
-	case "image/jpeg", "image/png", "image/webp":
-		return s.saveImage(reader)
-	default:
-		return File{}, apperror.New(http.StatusUnsupportedMediaType, "unsupported_file_type",
-			"the file contains %s; expected JPEG, PNG, WebP or PDF", contentType)
 	}
+	if format, ok := imageFormats[contentType]; ok {
+		return s.saveImage(format, reader)
+	}
+	return File{}, apperror.New(http.StatusUnsupportedMediaType, "unsupported_file_type",
+		"the file contains %s; expected JPEG, PNG, WebP or PDF", contentType)
 }
 
 func (s *Store) write(kind Kind, source io.Reader) (File, error) {
