@@ -19,7 +19,7 @@ func getOwnPath(client *apitest.Client) string {
 }
 
 func TestAnInvitedAccountIsListedAndCannotSignInYet(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 
 	invited := invite(admin, " Editor@Example.com", "editor").RequireStatus(http.StatusCreated).Object().Object("editor")
 
@@ -30,14 +30,14 @@ func TestAnInvitedAccountIsListedAndCannotSignInYet(t *testing.T) {
 }
 
 func TestAnInvalidInvitationIsRefused(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	invite(admin, "ADMIN@example.com", "editor").RequireError(http.StatusConflict, "email_exists", "email")
 	invite(admin, "a@example.com\r\nBcc: b@example.com", "editor").RequireError(http.StatusBadRequest, "invalid_format", "email")
 	invite(admin, editorEmail, "owner").RequireError(http.StatusBadRequest, "invalid_choice", "role")
 }
 
 func TestAnEditorCannotManageAccounts(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	editor, path := addAccount(admin, "editor")
 	for _, response := range []*apitest.Response{
 		editor.Get("/editor/accounts"),
@@ -50,7 +50,7 @@ func TestAnEditorCannotManageAccounts(t *testing.T) {
 }
 
 func TestADemotionAppliesToTheCurrentSession(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	other, path := addAccount(admin, "admin")
 
 	assert.Equal(t, "editor", setRole(admin, path, "editor").RequireOK().String("role"))
@@ -59,14 +59,14 @@ func TestADemotionAppliesToTheCurrentSession(t *testing.T) {
 }
 
 func TestRemovalEndsTheSession(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	editor, path := addAccount(admin, "editor")
 	admin.Do(http.MethodDelete, path, nil).RequireStatus(http.StatusNoContent)
 	requireSignedOut(editor)
 }
 
 func TestTheLastAdminWhoCanSignInStays(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	invite(admin, editorEmail, "admin").RequireStatus(http.StatusCreated)
 
 	setRole(admin, getOwnPath(admin), "editor").RequireError(http.StatusConflict, "last_admin", "")
@@ -74,7 +74,7 @@ func TestTheLastAdminWhoCanSignInStays(t *testing.T) {
 }
 
 func TestConcurrentDemotionsLeaveOneAdmin(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	other, otherPath := addAccount(admin, "admin")
 	clients, paths := []*apitest.Client{admin, other}, []string{getOwnPath(admin), otherPath}
 

@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"io"
 	"net/http"
+	"strconv"
 	"strings"
 	"testing"
 
@@ -19,7 +20,7 @@ func publishIssue(admin *apitest.Client) apitest.Object {
 }
 
 func TestAnUploadedImageIsServedAsAJPEG(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	file := admin.Upload("/editor/files", apitest.PNG(t, 8, 8)).RequireStatus(http.StatusCreated).Object()
 
 	response := server.Public.Get(file.String("url")).RequireStatus(http.StatusOK)
@@ -30,13 +31,19 @@ func TestAnUploadedImageIsServedAsAJPEG(t *testing.T) {
 }
 
 func TestAPublicPDFIsServedInRanges(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	response := server.Public.WithHeader("Range", "bytes=1-3").Get(publishIssue(admin).String("pdfUrl"))
 	assert.Equal(t, "PDF", string(response.RequireStatus(http.StatusPartialContent).Body))
 }
 
+func TestHEADGivesTheSizeOfAPDF(t *testing.T) {
+	server, admin := apitest.StartWithAdmin(t)
+	response := server.Public.Do(http.MethodHead, publishIssue(admin).String("pdfUrl"), nil).RequireStatus(http.StatusOK)
+	assert.Equal(t, strconv.Itoa(apitest.SmallPDFBytes), response.Header.Get("Content-Length"))
+}
+
 func TestAPDFIsHiddenOnceItsIssueIsUnpublished(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	issue := publishIssue(admin)
 
 	admin.Unpublish("issues", issue)
@@ -45,13 +52,13 @@ func TestAPDFIsHiddenOnceItsIssueIsUnpublished(t *testing.T) {
 }
 
 func TestAPDFIsHiddenWhileItsPeriodicalIsADraft(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	issue := admin.CreatePublished("issues", admin.NewIssue(admin.Create("periodicals", apitest.Fixture("periodicals"))))
 	server.Public.Get(issue.String("pdfUrl")).RequireError(http.StatusNotFound, "not_found", "")
 }
 
 func TestOnlyAValidTokenOpensADraftPDF(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	expected := apitest.PDF(apitest.SmallPDFBytes)
 	url := admin.UploadFile(expected)
 
@@ -63,17 +70,17 @@ func TestOnlyAValidTokenOpensADraftPDF(t *testing.T) {
 }
 
 func TestHTMLNamedAsAnImageIsRefused(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	admin.Upload("/editor/files", []byte("<html><script>alert(1)</script>")).RequireError(http.StatusUnsupportedMediaType, "unsupported_file_type", "")
 }
 
 func TestAnUploadNeedsAFilePart(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	admin.Post("/editor/files", "{}").RequireError(http.StatusBadRequest, "required", "file")
 }
 
 func TestATruncatedMultipartBodyLeavesNoFile(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	body, contentType := apitest.EncodeUpload(t, apitest.PDF(64<<10))
 
 	response := admin.WithHeader("Content-Type", contentType).Post("/editor/files", bytes.NewReader(body[:len(body)/2]))
@@ -83,7 +90,7 @@ func TestATruncatedMultipartBodyLeavesNoFile(t *testing.T) {
 }
 
 func TestAnAbortedUploadLeavesNoFile(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	body, contentType := apitest.EncodeUpload(t, apitest.PDF(1<<20))
 	hasFiles := func() bool { return len(apitest.ListFiles(t, server.Config.FilesDirectory)) > 0 }
 	connection := admin.WithHeader("Content-Type", contentType).StartRequest(http.MethodPost, "/editor/files", len(body))
@@ -98,13 +105,13 @@ func TestAnAbortedUploadLeavesNoFile(t *testing.T) {
 }
 
 func TestAnOversizedUploadIsRefusedBeforeItIsSent(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	response := admin.StartRequest(http.MethodPost, "/editor/files", 201<<20).ReadResponse()
 	assert.Contains(t, string(response.RequireError(http.StatusRequestEntityTooLarge, "file_too_large", "").Body), "200 MiB")
 }
 
 func TestAStreamedPDFPastTheLimitLeavesNoFile(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	mebibyte := make([]byte, 1<<20)
 	parts := []io.Reader{strings.NewReader("--end\r\nContent-Disposition: form-data; name=\"file\"\r\n\r\n%PDF-")}
 	for range 200 {

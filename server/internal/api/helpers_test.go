@@ -1,6 +1,7 @@
 package api_test
 
 import (
+	"flag"
 	"net/http"
 	"sync"
 	"testing"
@@ -18,12 +19,13 @@ const (
 	unknownID             = "00000000-0000-4000-8000-000000000000"
 )
 
-// startWithAdmin runs a server for a parallel test and signs in.
-func startWithAdmin(t *testing.T, changes ...apitest.Option) (*apitest.Server, *apitest.Client) {
-	t.Helper()
-	t.Parallel()
-	server := apitest.Start(t, changes...)
-	return server, server.SignInAdmin()
+// TestMain limits the servers that run at once, whatever the number of cores, so that their pools
+// stay within PostgreSQL's default of 100 connections. An explicit -parallel flag overrides it.
+func TestMain(m *testing.M) {
+	if err := flag.Set("test.parallel", "4"); err != nil {
+		panic(err)
+	}
+	m.Run()
 }
 
 // countStatuses sends concurrentClientCount requests at once and counts the responses by status.

@@ -22,7 +22,7 @@ func restoreFirstVersion(admin *apitest.Client, record apitest.Object) *apitest.
 }
 
 func TestHistoryRecordsWhoChangedWhat(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	editor, _ := addAccount(admin, "editor")
 	route := admin.CreatePublished("routes", apitest.Fixture("routes"))
 	updated := editor.Update("routes", route.With("stepFree", true)).RequireOK()
@@ -38,7 +38,7 @@ func TestHistoryRecordsWhoChangedWhat(t *testing.T) {
 }
 
 func TestHistoryIsPagedWithinItsFilter(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	oldest := admin.Create("routes", apitest.Fixture("routes"))
 	admin.Create("notices", apitest.Fixture("notices"))
 	admin.CreatePublished("routes", apitest.Fixture("routes"))
@@ -52,7 +52,7 @@ func TestHistoryIsPagedWithinItsFilter(t *testing.T) {
 }
 
 func TestAnInvalidHistoryFilterIsNamed(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	admin.Get("/editor/history?type=editors").RequireError(http.StatusBadRequest, "invalid_choice", "type")
 	admin.Get("/editor/history?recordId=1").RequireError(http.StatusBadRequest, "invalid_format", "recordId")
 	admin.Get("/editor/history?limit=101").RequireError(http.StatusBadRequest, "out_of_range", "limit")
@@ -60,7 +60,7 @@ func TestAnInvalidHistoryFilterIsNamed(t *testing.T) {
 }
 
 func TestRestoringAnEarlierVersionKeepsTheRecordPublished(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	original := admin.CreatePublished("routes", apitest.Fixture("routes"))
 	admin.Update("routes", original.With("steps", []any{})).RequireOK()
 
@@ -71,7 +71,7 @@ func TestRestoringAnEarlierVersionKeepsTheRecordPublished(t *testing.T) {
 }
 
 func TestADeletedRecordReturnsAsADraftWithItsID(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	original := admin.CreatePublished("routes", apitest.Fixture("routes"))
 	admin.Delete("routes", original)
 
@@ -82,7 +82,7 @@ func TestADeletedRecordReturnsAsADraftWithItsID(t *testing.T) {
 }
 
 func TestRestoreUnsetsAReferenceToADeletedRecord(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	route := admin.Create("routes", apitest.Fixture("routes"))
 	zone := admin.Create("lobby-zones", apitest.Zone(10, 39).With("routeId", route.ID()))
 	admin.Delete("routes", route)
@@ -90,7 +90,7 @@ func TestRestoreUnsetsAReferenceToADeletedRecord(t *testing.T) {
 }
 
 func TestRestoreNeedsTheIssuesPeriodical(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	periodical := admin.Create("periodicals", apitest.Fixture("periodicals"))
 	issue := admin.Create("issues", admin.NewIssue(periodical))
 	admin.Delete("issues", issue)
@@ -99,7 +99,7 @@ func TestRestoreNeedsTheIssuesPeriodical(t *testing.T) {
 }
 
 func TestRestoreObeysTheRules(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	zone := admin.Create("lobby-zones", apitest.Zone(10, 39))
 	admin.Delete("lobby-zones", zone)
 	admin.Create("lobby-zones", apitest.Zone(10, 20))

@@ -15,7 +15,7 @@ func saveHolidays(admin *apitest.Client, holidays ...apitest.Object) *apitest.Re
 }
 
 func TestSavedHolidayImportsFillOnlyMissingNames(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	english, chinese, both := apitest.Text("National Day", ""), apitest.Text("", "國慶日"), apitest.Text("National Day", "國慶日")
 	for _, row := range []struct {
 		imports  []apitest.Object
@@ -37,14 +37,14 @@ func TestSavedHolidayImportsFillOnlyMissingNames(t *testing.T) {
 }
 
 func TestSavingAHolidayImportTwiceAddsNothing(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	holiday := apitest.Fixture("holidays")
 	assert.Equal(t, 1, saveHolidays(admin, holiday).RequireOK().Int("createdCount"))
 	assert.Equal(t, apitest.Object{"createdCount": 0.0, "updatedCount": 0.0, "unchangedCount": 1.0}, saveHolidays(admin, holiday).RequireOK())
 }
 
 func TestAnInvalidHolidayCancelsTheWholeImport(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	holiday := apitest.Fixture("holidays")
 
 	saveHolidays(admin, holiday, holiday.With("date", "1/10/2027")).RequireError(http.StatusBadRequest, "invalid_format", "holidays.1.date")

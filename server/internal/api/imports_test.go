@@ -21,7 +21,7 @@ const (
 var importPaths = []string{timetableImportPath, holidayImportPath}
 
 func TestTimetableImportPreviewsDepartures(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 
 	response := admin.Upload(timetableImportPath, []byte("Saturday\n9:00 am\n")).RequireStatus(http.StatusOK)
 
@@ -29,7 +29,7 @@ func TestTimetableImportPreviewsDepartures(t *testing.T) {
 }
 
 func TestTimetableImportNamesFaultyRow(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 
 	response := admin.Upload(timetableImportPath, []byte("Saturday\n09:00\n08:75\n")).RequireStatus(http.StatusOK)
 
@@ -40,7 +40,7 @@ func TestTimetableImportNamesFaultyRow(t *testing.T) {
 }
 
 func TestHolidayImportPreviewsLanguageOfFile(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 
 	response := admin.Upload(holidayImportPath, []byte("日期,名稱\n5/4/2027,清明節\n")).RequireStatus(http.StatusOK)
 
@@ -48,7 +48,7 @@ func TestHolidayImportPreviewsLanguageOfFile(t *testing.T) {
 }
 
 func TestHolidayImportPreviewStoresNothing(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 
 	admin.Upload(holidayImportPath, []byte("Date,Name\n5/4/2027,Ching Ming\n")).RequireStatus(http.StatusOK)
 
@@ -64,7 +64,7 @@ func TestImportsRequireSession(t *testing.T) {
 }
 
 func TestImportsRefuseFileOverSizeLimit(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	for _, path := range importPaths {
 		response := admin.Upload(path, bytes.Repeat([]byte("\n"), imports.MaxFileBytes+1))
 
@@ -74,7 +74,7 @@ func TestImportsRefuseFileOverSizeLimit(t *testing.T) {
 }
 
 func TestImportsRefuseZipBomb(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	var bomb bytes.Buffer
 	archive := zip.NewWriter(&bomb)
 	part, err := archive.Create("xl/workbook.xml")

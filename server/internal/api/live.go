@@ -2,9 +2,6 @@ package api
 
 import (
 	"net/http"
-	"net/url"
-	"slices"
-	"strings"
 
 	"github.com/gin-gonic/gin"
 	"github.com/gorilla/websocket"
@@ -29,14 +26,4 @@ func (h *handlers) watchChanges(c *gin.Context) {
 		},
 	}
 	h.Hub.Serve(func() (*websocket.Conn, error) { return upgrader.Upgrade(c.Writer, c.Request, nil) })
-}
-
-// isOriginAllowed accepts the server's own host, which Android sends as the origin.
-func (h *handlers) isOriginAllowed(request *http.Request) bool {
-	origin := request.Header.Get("Origin")
-	if origin == "" || slices.Contains(h.AllowedOrigins, origin) {
-		return true
-	}
-	parsed, err := url.Parse(origin)
-	return err == nil && strings.EqualFold(parsed.Host, request.Host)
 }

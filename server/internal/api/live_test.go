@@ -7,10 +7,11 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"ascent/internal/api/apitest"
+	"ascent/internal/app"
 )
 
 func TestANoticeOnOneReplicaReachesAClientOfAnother(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	replica := server.StartReplica()
 	live := replica.Public.ConnectLive()
 
@@ -21,7 +22,7 @@ func TestANoticeOnOneReplicaReachesAClientOfAnother(t *testing.T) {
 }
 
 func TestDraftsSendNoLiveMessage(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	live := server.Public.ConnectLive()
 
 	admin.Delete("routes", admin.Create("routes", apitest.Fixture("routes")))
@@ -32,7 +33,7 @@ func TestDraftsSendNoLiveMessage(t *testing.T) {
 }
 
 func TestACascadeNamesEveryChangedType(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	route := admin.CreatePublished("routes", apitest.Fixture("routes"))
 	admin.CreatePublished("lobby-zones", apitest.Zone(10, 39).With("routeId", route.ID()))
 	admin.Create("destinations", apitest.Fixture("destinations").With("routeId", route.ID()))
@@ -43,15 +44,14 @@ func TestACascadeNamesEveryChangedType(t *testing.T) {
 	live.RequireMessage("lobby-zones", "routes")
 }
 
-func TestLiveAcceptsItsOwnHostAndAllowedOrigins(t *testing.T) {
-	server, admin := startWithAdmin(t, allowPreviewOrigin)
-	android := server.Public.WithHeader("Origin", server.Public.URL).ConnectLive()
-	preview := server.Public.WithHeader("Origin", previewOrigin).ConnectLive()
-
-	admin.CreatePublished("notices", apitest.Fixture("notices"))
-
-	android.RequireMessage("notices")
-	preview.RequireMessage("notices")
+func TestLiveAcceptsItsOwnAddressesAndAllowedOrigins(t *testing.T) {
+	const publicURL = "https://guide.example"
+	server, admin := apitest.StartWithAdmin(t, allowPreviewOrigin, func(options *app.Options) { options.Config.PublicURL = publicURL })
+	for _, origin := range []string{server.Public.URL, publicURL, previewOrigin} {
+		live := server.Public.WithHeader("Origin", origin).ConnectLive()
+		admin.CreatePublished("notices", apitest.Fixture("notices"))
+		live.RequireMessage("notices")
+	}
 }
 
 func TestLiveRefusesAnotherOrigin(t *testing.T) {

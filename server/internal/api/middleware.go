@@ -4,7 +4,9 @@ import (
 	"context"
 	"log/slog"
 	"net/http"
+	"net/url"
 	"slices"
+	"strings"
 	"time"
 
 	"github.com/gin-contrib/cors"
@@ -48,10 +50,21 @@ func (h *handlers) logRequest(c *gin.Context) {
 	h.Logger.LogAttrs(c, slog.LevelInfo, "request", attributes...)
 }
 
+// isOriginAllowed accepts the server's own address, which Android sends as a WebSocket's origin.
+// Behind a proxy that rewrites Host, that address is PUBLIC_URL.
+func (h *handlers) isOriginAllowed(request *http.Request) bool {
+	origin := request.Header.Get("Origin")
+	if origin == "" || origin == h.PublicURL || slices.Contains(h.AllowedOrigins, origin) {
+		return true
+	}
+	parsed, err := url.Parse(origin)
+	return err == nil && strings.EqualFold(parsed.Host, request.Host)
+}
+
 func (h *handlers) newCORSMiddleware() gin.HandlerFunc {
 	return cors.New(cors.Config{
-		AllowOriginWithContextFunc: func(c *gin.Context, origin string) bool {
-			isAllowed := slices.Contains(h.AllowedOrigins, origin)
+		AllowOriginWithContextFunc: func(c *gin.Context, _ string) bool {
+			isAllowed := h.isOriginAllowed(c.Request)
 			if !isAllowed {
 				writeError(c, errOriginForbidden)
 			}

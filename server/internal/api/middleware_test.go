@@ -58,7 +58,7 @@ func TestContentReadsAreNeitherLimitedNorLogged(t *testing.T) {
 }
 
 func TestSecretsAndLocationsAreAbsentFromTheLog(t *testing.T) {
-	server, admin, smtp := startWithMail(t, mailtest.StartTLS)
+	server, admin, smtp := apitest.StartWithMail(t, mailtest.StartTLS)
 	code := requestAdminCode(server, smtp)
 	failSignIns(server.Public, 1)
 	admin.Post("/navigate", `{"mode":"walk","start":{"lat":22.987654,"lng":114.123456},"destination":{"address":"Marker Street"}}`).RequireOK()

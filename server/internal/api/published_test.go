@@ -23,7 +23,7 @@ func TestEveryListStartsEmpty(t *testing.T) {
 }
 
 func TestADraftDoesNotChangeTheETag(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	etag := server.Public.Get("/content/routes").Header.Get("ETag")
 
 	admin.Create("routes", apitest.Fixture("routes"))
@@ -32,7 +32,7 @@ func TestADraftDoesNotChangeTheETag(t *testing.T) {
 }
 
 func TestADeletionChangesTheETagAndAdvancesUpdatedAt(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	older := admin.CreatePublished("routes", apitest.Fixture("routes"))
 	admin.CreatePublished("routes", apitest.Fixture("routes"))
 	before := server.Public.Get("/content/routes")
@@ -44,7 +44,7 @@ func TestADeletionChangesTheETagAndAdvancesUpdatedAt(t *testing.T) {
 }
 
 func TestReplicasAgreeOnTheETag(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	admin.CreatePublished("routes", apitest.Fixture("routes"))
 	expected := server.Public.Get("/content/routes").Header.Get("ETag")
 	assert.Equal(t, expected, server.StartReplica().Public.Get("/content/routes").Header.Get("ETag"))
@@ -60,7 +60,7 @@ func TestGzipIsSentOnlyWhenAccepted(t *testing.T) {
 }
 
 func TestTheGzipBodyHoldsTheSameJSON(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	admin.CreatePublished("routes", apitest.Fixture("routes"))
 	expected := server.Public.WithHeader("Accept-Encoding", "identity").Get("/content/routes").Body
 
@@ -73,7 +73,7 @@ func TestTheGzipBodyHoldsTheSameJSON(t *testing.T) {
 }
 
 func TestAnIssueIsPublicOnlyWhileItsPeriodicalIs(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	periodical := admin.Create("periodicals", apitest.Fixture("periodicals"))
 	admin.CreatePublished("issues", admin.NewIssue(periodical))
 	assert.Empty(t, server.Public.List("/content/issues"))
@@ -86,7 +86,7 @@ func TestAnIssueIsPublicOnlyWhileItsPeriodicalIs(t *testing.T) {
 }
 
 func TestListsFollowTheOrderOfTheirType(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	issue := admin.NewIssue(admin.CreatePublished("periodicals", apitest.Fixture("periodicals")))
 	restaurant, holiday, route := apitest.Fixture("restaurants"), apitest.Fixture("holidays"), apitest.Fixture("routes")
 	for recordType, ordered := range map[string][2]apitest.Object{

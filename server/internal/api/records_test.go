@@ -13,7 +13,7 @@ import (
 )
 
 func TestEveryTypeIsCreatedUpdatedPublishedAndDeleted(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	for _, contentType := range content.Types {
 		recordType := string(contentType)
 		body := apitest.Fixture(recordType)
@@ -39,7 +39,7 @@ func TestEveryTypeIsCreatedUpdatedPublishedAndDeleted(t *testing.T) {
 }
 
 func TestAcceptanceCheck02PublishedRouteHasItsStepsInOrder(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	steps := []apitest.Object{{"text": apitest.Text("Enter", "進入")}, {"text": apitest.Text("Turn left", "轉左")}, {"text": apitest.Text("Arrive", "到達")}}
 
 	admin.CreatePublished("routes", apitest.Fixture("routes").With("steps", steps))
@@ -55,7 +55,7 @@ func TestAcceptanceCheck02PublishedRouteHasItsStepsInOrder(t *testing.T) {
 }
 
 func TestRequestsCannotSetMetadata(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 
 	created := admin.Create("routes", apitest.Fixture("routes").With("published", true).With("id", unknownID).With("version", 9))
 	updated := admin.Update("routes", created.With("published", true)).RequireOK()
@@ -66,7 +66,7 @@ func TestRequestsCannotSetMetadata(t *testing.T) {
 }
 
 func TestUnpublishAdvancesTheVersionAndHidesTheRecord(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	published := admin.CreatePublished("routes", apitest.Fixture("routes"))
 
 	draft := admin.Unpublish("routes", published).RequireOK()
@@ -77,13 +77,13 @@ func TestUnpublishAdvancesTheVersionAndHidesTheRecord(t *testing.T) {
 }
 
 func TestPublishingTwiceChangesNothing(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	published := admin.CreatePublished("routes", apitest.Fixture("routes"))
 	assert.Equal(t, published, admin.Publish("routes", published).RequireOK())
 }
 
 func TestAStaleUpdateChangesNothing(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	original := admin.Create("routes", apitest.Fixture("routes"))
 	expected := admin.Update("routes", original.With("stepFree", true)).RequireOK()
 
@@ -93,27 +93,27 @@ func TestAStaleUpdateChangesNothing(t *testing.T) {
 }
 
 func TestOneOfManyConcurrentUpdatesSucceeds(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	route := admin.Create("routes", apitest.Fixture("routes"))
 	actual := countStatuses(func(int) *apitest.Response { return admin.Update("routes", route) })
 	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 15}, actual)
 }
 
 func TestAnUpdateNeedsAVersion(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	route := admin.Create("routes", apitest.Fixture("routes"))
 	admin.Update("routes", route.Without("version")).RequireError(http.StatusBadRequest, "required", "version")
 }
 
 func TestAnUpdateDoesNotRecreateADeletedRecord(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	route := admin.Create("routes", apitest.Fixture("routes"))
 	admin.Delete("routes", route)
 	admin.Update("routes", route).RequireError(http.StatusNotFound, "not_found", "")
 }
 
 func TestUpdatedValuesAreStoredInTheirNormalForm(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	for _, row := range []struct{ recordType, field, input, expected string }{
 		{"transport-points", "walkMinutes", `0`, `0`},
 		{"transport-points", "lat", `0`, `0`},
@@ -140,13 +140,13 @@ func TestUpdatedValuesAreStoredInTheirNormalForm(t *testing.T) {
 }
 
 func TestOmittedFieldsTakeTheirDefaults(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	assert.Equal(t, true, admin.Create("shuttle-lines", apitest.Fixture("shuttle-lines"))["tenantOnly"])
 	assert.Equal(t, 101, admin.Create("restaurants", apitest.Fixture("restaurants")).Int("level"))
 }
 
 func TestSummaryCountsEveryType(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	admin.CreatePublished("lobby-zones", apitest.Zone(10, 39))
 	admin.Create("lobby-zones", apitest.Zone(40, 69))
 	admin.Create("lobby-zones", apitest.Zone(70, 99))
@@ -159,7 +159,7 @@ func TestSummaryCountsEveryType(t *testing.T) {
 }
 
 func TestAttentionFollowsThePublishedContent(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	missingBuilding := apitest.Object{"code": "nothing_published", "type": "building"}
 	require.Contains(t, admin.List("/editor/attention"), missingBuilding)
 

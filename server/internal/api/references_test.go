@@ -10,7 +10,7 @@ import (
 )
 
 func TestReferrersNameEachField(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	route := admin.Create("routes", apitest.Fixture("routes"))
 	admin.Create("lobby-zones", apitest.Zone(10, 39))
 	restaurant := admin.Create("restaurants", apitest.Fixture("restaurants").With("routeFromValetId", route.ID()).With("routeFromLobbyId", route.ID()))
@@ -21,7 +21,7 @@ func TestReferrersNameEachField(t *testing.T) {
 }
 
 func TestDeletingARouteUnsetsEveryReferenceToIt(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	route := admin.Create("routes", apitest.Fixture("routes"))
 	fields := map[string]string{"destinations": "routeId", "lobby-zones": "routeId", "restaurants": "routeFromValetId", "routes": "stepFreeRouteId"}
 	referrers := map[string]apitest.Object{}
@@ -40,7 +40,7 @@ func TestDeletingARouteUnsetsEveryReferenceToIt(t *testing.T) {
 }
 
 func TestDeletingALineRemovesItFromNotices(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	deleted := admin.Create("shuttle-lines", apitest.Fixture("shuttle-lines"))
 	kept := admin.Create("shuttle-lines", apitest.Fixture("shuttle-lines"))
 	notice := admin.Create("notices", apitest.Fixture("notices").With("suspendedLineIds", []string{deleted.ID(), kept.ID(), kept.ID()}))
@@ -51,33 +51,33 @@ func TestDeletingALineRemovesItFromNotices(t *testing.T) {
 }
 
 func TestAPeriodicalWithIssuesCannotBeDeleted(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	periodical := admin.Create("periodicals", apitest.Fixture("periodicals"))
 	admin.Create("issues", admin.NewIssue(periodical))
 	admin.Delete("periodicals", periodical).RequireError(http.StatusConflict, "periodical_has_issues", "")
 }
 
 func TestAReferenceMustNameARecordOfItsType(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	periodical := admin.Create("periodicals", apitest.Fixture("periodicals"))
 	admin.Post("/editor/content/lobby-zones", apitest.Zone(10, 39).With("routeId", periodical.ID())).
 		RequireError(http.StatusBadRequest, "reference_not_found", "routeId")
 }
 
 func TestARouteCannotBeItsOwnAlternative(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	route := admin.Create("routes", apitest.Fixture("routes"))
 	admin.Update("routes", route.With("stepFreeRouteId", route.ID())).RequireError(http.StatusBadRequest, "self_reference", "stepFreeRouteId")
 }
 
 func TestAnIssueTakesTheSizeOfItsPDF(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	issue := admin.NewIssue(admin.Create("periodicals", apitest.Fixture("periodicals")))
 	assert.Equal(t, apitest.SmallPDFBytes, admin.Create("issues", issue.With("sizeBytes", 1)).Int("sizeBytes"))
 }
 
 func TestAFileMustBeOfTheKindOfItsField(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	issue := admin.NewIssue(admin.Create("periodicals", apitest.Fixture("periodicals")))
 	admin.Post("/editor/content/issues", issue.With("coverUrl", issue["pdfUrl"])).RequireError(http.StatusBadRequest, "file_not_found", "coverUrl")
 }

@@ -10,18 +10,10 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"ascent/internal/api/apitest"
-	"ascent/internal/app"
 	"ascent/internal/mail/mailtest"
 )
 
 var codePattern = regexp.MustCompile(`\b[A-Z2-7]{8}\b`)
-
-func startWithMail(t *testing.T, security mailtest.Security) (*apitest.Server, *apitest.Client, *mailtest.Server) {
-	t.Helper()
-	smtp := mailtest.Start(t, security)
-	server, admin := startWithAdmin(t, func(options *app.Options) { smtp.Configure(&options.Config) })
-	return server, admin, smtp
-}
 
 func requestReset(client *apitest.Client, email string) *apitest.Response {
 	return client.Post("/editor/password-reset", apitest.Object{"email": email})
@@ -37,7 +29,7 @@ func requireInvalidCode(response *apitest.Response) {
 }
 
 func TestAResetSetsThePasswordEndsSessionsAndClearsTheLock(t *testing.T) {
-	server, admin, smtp := startWithMail(t, mailtest.StartTLS)
+	server, admin, smtp := apitest.StartWithMail(t, mailtest.StartTLS)
 	failSignIns(server.Public, 5)
 	code := requestAdminCode(server, smtp)
 
@@ -48,27 +40,27 @@ func TestAResetSetsThePasswordEndsSessionsAndClearsTheLock(t *testing.T) {
 }
 
 func TestACodeWorksOnce(t *testing.T) {
-	server, _, smtp := startWithMail(t, mailtest.StartTLS)
+	server, _, smtp := apitest.StartWithMail(t, mailtest.StartTLS)
 	code := requestAdminCode(server, smtp)
 	actual := countStatuses(func(int) *apitest.Response { return confirmReset(server.Public, apitest.AdminEmail, code) })
 	assert.Equal(t, 1, actual[http.StatusOK])
 }
 
 func TestACodeExpiresAfterThirtyMinutes(t *testing.T) {
-	server, _, smtp := startWithMail(t, mailtest.StartTLS)
+	server, _, smtp := apitest.StartWithMail(t, mailtest.StartTLS)
 	code := requestAdminCode(server, smtp)
 	server.AdvanceClock(30 * time.Minute)
 	requireInvalidCode(confirmReset(server.Public, apitest.AdminEmail, code))
 }
 
 func TestACodeWorksOnlyForItsAccount(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	code := invite(admin, editorEmail, "editor").Object().String("code")
 	requireInvalidCode(confirmReset(admin, apitest.AdminEmail, code))
 }
 
 func TestFiveWrongCodesBlockEvenANewOne(t *testing.T) {
-	server, _, smtp := startWithMail(t, mailtest.StartTLS)
+	server, _, smtp := apitest.StartWithMail(t, mailtest.StartTLS)
 	for range 5 {
 		requireInvalidCode(confirmReset(server.Public, apitest.AdminEmail, "99999999"))
 	}
@@ -76,7 +68,7 @@ func TestFiveWrongCodesBlockEvenANewOne(t *testing.T) {
 }
 
 func TestResetRequestsAreLimitedForEachAddress(t *testing.T) {
-	server, _, _ := startWithMail(t, mailtest.StartTLS)
+	server, _, _ := apitest.StartWithMail(t, mailtest.StartTLS)
 	for _, email := range []string{apitest.AdminEmail, "nobody@example.com"} {
 		actual := countStatuses(func(int) *apitest.Response { return requestReset(server.Public, email) })
 		assert.Equal(t, map[int]int{http.StatusAccepted: 5, http.StatusTooManyRequests: 11}, actual, email)
@@ -84,7 +76,7 @@ func TestResetRequestsAreLimitedForEachAddress(t *testing.T) {
 }
 
 func TestAnUnknownAddressGetsNoMail(t *testing.T) {
-	server, _, smtp := startWithMail(t, mailtest.StartTLS)
+	server, _, smtp := apitest.StartWithMail(t, mailtest.StartTLS)
 	requestReset(server.Public, "nobody@example.com").RequireStatus(http.StatusAccepted)
 	server.Stop()
 	assert.Empty(t, smtp.Inbox)
@@ -96,7 +88,7 @@ func TestAResetNeedsAMailServer(t *testing.T) {
 }
 
 func TestAMailedInvitationIsNotShownToTheAdmin(t *testing.T) {
-	server, admin, smtp := startWithMail(t, mailtest.StartTLS)
+	server, admin, smtp := apitest.StartWithMail(t, mailtest.StartTLS)
 
 	invitation := invite(admin, editorEmail, "editor").RequireStatus(http.StatusCreated).Object()
 
@@ -108,7 +100,7 @@ func TestAMailedInvitationIsNotShownToTheAdmin(t *testing.T) {
 }
 
 func TestAnInvitationThatCannotBeMailedIsShownToTheAdmin(t *testing.T) {
-	server, admin, _ := startWithMail(t, mailtest.NoTLS)
+	server, admin, _ := apitest.StartWithMail(t, mailtest.NoTLS)
 	code := invite(admin, editorEmail, "editor").RequireStatus(http.StatusCreated).Object().String("code")
 	confirmReset(server.Public, editorEmail, code).RequireOK()
 }

@@ -66,10 +66,11 @@ func NewRouter(dependencies Dependencies) (*gin.Engine, error) {
 }
 
 func (h *handlers) addPublicRoutes(router *gin.Engine) {
-	router.GET("/health", h.getHealth)
+	readMethods := []string{http.MethodGet, http.MethodHead}
+	router.Match(readMethods, "/health", h.getHealth)
 	router.GET("/content/:type", handleType(h.listPublishedRecords))
 	router.GET("/live", h.watchChanges)
-	router.GET("/files/:name", limitDatabaseTime, handle(h.getFile))
+	router.Match(readMethods, "/files/:name", limitDatabaseTime, handle(h.getFile))
 	router.POST("/navigate", limitRate(h.NavigateRateLimit), handle(h.navigate))
 	router.POST("/geocode", limitRate(h.NavigateRateLimit), handle(h.geocode))
 }

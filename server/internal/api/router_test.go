@@ -58,6 +58,11 @@ func TestHealthReportsTheDatabase(t *testing.T) {
 	assert.Equal(t, apitest.Object{"status": "ok", "database": "up"}, apitest.Start(t).Public.Get("/health").RequireOK())
 }
 
+func TestHealthAnswersAReachabilityCheck(t *testing.T) {
+	t.Parallel()
+	apitest.Start(t).Public.Do(http.MethodHead, "/health", nil).RequireStatus(http.StatusOK)
+}
+
 func TestNoOtherOriginIsAllowedByDefault(t *testing.T) {
 	t.Parallel()
 	response := apitest.Start(t).Public.WithHeader("Origin", previewOrigin).Get("/content/routes")

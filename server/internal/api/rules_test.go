@@ -22,7 +22,7 @@ func publishFourRestaurants(admin *apitest.Client) (last apitest.Object) {
 }
 
 func TestAcceptanceCheck08FifthRestaurantIsBlockedWithAMessage(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	publishFourRestaurants(admin)
 
 	response := admin.Publish("restaurants", admin.Create("restaurants", newRestaurant(4)))
@@ -33,12 +33,12 @@ func TestAcceptanceCheck08FifthRestaurantIsBlockedWithAMessage(t *testing.T) {
 }
 
 func TestAPublishedRestaurantCanBeEditedAtTheLimit(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	admin.Update("restaurants", publishFourRestaurants(admin).With("phone", "+852 5550 0102")).RequireOK()
 }
 
 func TestConcurrentPublishesOnTwoReplicasLeaveFourRestaurants(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	clients := []*apitest.Client{admin, server.StartReplica().Public.SignIn(apitest.AdminEmail, apitest.Password)}
 	var drafts []apitest.Object
 	for index := range concurrentClientCount {
@@ -51,7 +51,7 @@ func TestConcurrentPublishesOnTwoReplicasLeaveFourRestaurants(t *testing.T) {
 }
 
 func TestAZoneMustBeInRangeAndClearOfDrafts(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	admin.Create("lobby-zones", apitest.Zone(40, 69))
 	for _, row := range []struct {
 		levelFrom, levelTo          int
@@ -71,7 +71,7 @@ func TestAZoneMustBeInRangeAndClearOfDrafts(t *testing.T) {
 }
 
 func TestAZoneCanGrowUpToItsNeighbour(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	admin.Create("lobby-zones", apitest.Zone(40, 69))
 	zone := admin.Create("lobby-zones", apitest.Zone(10, 20))
 
@@ -81,7 +81,7 @@ func TestAZoneCanGrowUpToItsNeighbour(t *testing.T) {
 }
 
 func TestConcurrentOverlappingZonesLeaveOne(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	actual := countStatuses(func(index int) *apitest.Response {
 		return admin.Post("/editor/content/lobby-zones", apitest.Zone(10+index, 50))
 	})
@@ -89,7 +89,7 @@ func TestConcurrentOverlappingZonesLeaveOne(t *testing.T) {
 }
 
 func TestEveryLevelFieldIsLimitedToTheTower(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	for recordType, field := range map[string]string{"destinations": "level", "restaurants": "level", "building-facts": "levelTo"} {
 		admin.Post("/editor/content/"+recordType, apitest.Fixture(recordType).With(field, 119)).
 			RequireError(http.StatusConflict, "level_out_of_range", field)
@@ -97,20 +97,20 @@ func TestEveryLevelFieldIsLimitedToTheTower(t *testing.T) {
 }
 
 func TestBuildingFactsMayNest(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	admin.Create("building-facts", apitest.Fixture("building-facts"))
 	admin.Create("building-facts", apitest.Fixture("building-facts").With("levelFrom", 20).With("levelTo", 20))
 	assert.Len(t, admin.List("/editor/content/building-facts"), 2)
 }
 
 func TestThereIsOneBuilding(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	admin.Create("building", apitest.Fixture("building"))
 	admin.Post("/editor/content/building", apitest.Fixture("building")).RequireError(http.StatusConflict, "building_exists", "")
 }
 
 func TestADateHasOneHoliday(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	admin.Create("holidays", apitest.Fixture("holidays"))
 	admin.Post("/editor/content/holidays", apitest.Fixture("holidays")).RequireError(http.StatusConflict, "holiday_exists", "date")
 }

@@ -21,7 +21,7 @@ func changePassword(client *apitest.Client, currentPassword, password string) *a
 }
 
 func TestASessionLastsTwelveHours(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 
 	server.AdvanceClock(11*time.Hour + 55*time.Minute)
 	admin.Get("/editor/me").RequireOK()
@@ -31,7 +31,7 @@ func TestASessionLastsTwelveHours(t *testing.T) {
 }
 
 func TestAForgedTokenForARealSessionIsRefused(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	var claims jwt.RegisteredClaims
 	_, _, err := jwt.NewParser().ParseUnverified(strings.TrimPrefix(admin.Header.Get("Authorization"), "Bearer "), &claims)
 	require.NoError(t, err)
@@ -50,7 +50,7 @@ func TestAForgedTokenForARealSessionIsRefused(t *testing.T) {
 }
 
 func TestSignOutEndsOnlyItsOwnSession(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	otherPhone := server.Public.SignIn(apitest.AdminEmail, apitest.Password)
 
 	admin.Post("/editor/logout", nil).RequireStatus(http.StatusNoContent)
@@ -60,7 +60,7 @@ func TestSignOutEndsOnlyItsOwnSession(t *testing.T) {
 }
 
 func TestAPasswordChangeEndsEverySessionAndStartsANewOne(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	otherPhone := server.Public.SignIn(apitest.AdminEmail, apitest.Password)
 
 	session := changePassword(admin, apitest.Password, newPassword).RequireOK()
@@ -71,7 +71,7 @@ func TestAPasswordChangeEndsEverySessionAndStartsANewOne(t *testing.T) {
 }
 
 func TestAPasswordChangeReplacesThePassword(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 
 	changePassword(admin, apitest.Password, newPassword).RequireOK()
 
@@ -80,7 +80,7 @@ func TestAPasswordChangeReplacesThePassword(t *testing.T) {
 }
 
 func TestWrongCurrentPasswordsCountTowardsTheLock(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	for range 4 {
 		changePassword(admin, wrongPassword, newPassword).RequireError(http.StatusBadRequest, "wrong_password", "currentPassword")
 	}
@@ -88,7 +88,7 @@ func TestWrongCurrentPasswordsCountTowardsTheLock(t *testing.T) {
 }
 
 func TestANewPasswordHasTwelveCharactersToSeventyTwoBytes(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	changePassword(admin, apitest.Password, strings.Repeat("密", 11)).RequireError(http.StatusBadRequest, "password_too_short", "newPassword")
 	changePassword(admin, apitest.Password, strings.Repeat("密", 25)).RequireError(http.StatusBadRequest, "password_too_long", "newPassword")
 	changePassword(admin, apitest.Password, strings.Repeat("密", 24)).RequireOK()

@@ -35,7 +35,7 @@ func requireLock(t *testing.T, response *apitest.Response, expected time.Duratio
 }
 
 func TestAcceptanceCheck12FifthWrongPasswordLocksForFifteenMinutes(t *testing.T) {
-	server, _ := startWithAdmin(t)
+	server, _ := apitest.StartWithAdmin(t)
 	failSignIns(server.Public, 4).RequireError(http.StatusUnauthorized, "invalid_credentials", "")
 
 	fifth := failSignIns(server.Public, 1)
@@ -46,7 +46,7 @@ func TestAcceptanceCheck12FifthWrongPasswordLocksForFifteenMinutes(t *testing.T)
 }
 
 func TestAttemptsDuringALockDoNotExtendIt(t *testing.T) {
-	server, _ := startWithAdmin(t)
+	server, _ := apitest.StartWithAdmin(t)
 	failSignIns(server.Public, 5)
 
 	server.AdvanceClock(10 * time.Minute)
@@ -57,21 +57,21 @@ func TestAttemptsDuringALockDoNotExtendIt(t *testing.T) {
 }
 
 func TestASuccessOnTheFifthAttemptClearsTheCount(t *testing.T) {
-	server, _ := startWithAdmin(t)
+	server, _ := apitest.StartWithAdmin(t)
 	failSignIns(server.Public, 4)
 	server.Public.SignIn(apitest.AdminEmail, apitest.Password)
 	failSignIns(server.Public, 4).RequireStatus(http.StatusUnauthorized)
 }
 
 func TestTheCountResetsFifteenMinutesAfterTheLastFailure(t *testing.T) {
-	server, _ := startWithAdmin(t)
+	server, _ := apitest.StartWithAdmin(t)
 	failSignIns(server.Public, 4)
 	server.AdvanceClock(15 * time.Minute)
 	failSignIns(server.Public, 4).RequireStatus(http.StatusUnauthorized)
 }
 
 func TestConcurrentWrongPasswordsLockAtFiveAndTheLockSurvivesARestart(t *testing.T) {
-	server, _ := startWithAdmin(t)
+	server, _ := apitest.StartWithAdmin(t)
 
 	actual := countStatuses(func(int) *apitest.Response { return failSignIns(server.Public, 1) })
 	server.Stop()
@@ -81,7 +81,7 @@ func TestConcurrentWrongPasswordsLockAtFiveAndTheLockSurvivesARestart(t *testing
 }
 
 func TestAnUnknownAddressGetsTheSameAnswers(t *testing.T) {
-	server, _ := startWithAdmin(t)
+	server, _ := apitest.StartWithAdmin(t)
 	for range 6 {
 		expected := failSignIns(server.Public, 1)
 		actual := server.Public.TrySignIn("nobody@example.com", wrongPassword)
@@ -91,7 +91,7 @@ func TestAnUnknownAddressGetsTheSameAnswers(t *testing.T) {
 }
 
 func TestTheAddressIgnoresCaseAndSpaces(t *testing.T) {
-	server, _ := startWithAdmin(t)
+	server, _ := apitest.StartWithAdmin(t)
 	session := server.Public.TrySignIn(" Admin@Example.COM ", apitest.Password).RequireOK()
 	assert.Equal(t, apitest.AdminEmail, session.Object("editor").String("email"))
 }
@@ -102,7 +102,7 @@ func TestAnAddressWithNULIsRefused(t *testing.T) {
 }
 
 func TestBytesPastTheBcryptLimitAreNotIgnored(t *testing.T) {
-	server, _ := startWithAdmin(t)
+	server, _ := apitest.StartWithAdmin(t)
 	longest := strings.Repeat("p", 72)
 	require.NoError(t, server.Accounts.SetPassword(t.Context(), apitest.AdminEmail, longest))
 

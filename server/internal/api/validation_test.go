@@ -14,7 +14,7 @@ import (
 )
 
 func TestAnInvalidFieldIsNamedAndNothingIsSaved(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	step := apitest.Object{"text": apitest.Text("Go", "")}
 	departure := apitest.Object{"dayType": "weekday", "time": "08:00"}
 	for _, row := range []struct {
@@ -63,14 +63,14 @@ func TestAnInvalidFieldIsNamedAndNothingIsSaved(t *testing.T) {
 }
 
 func TestMalformedJSONIsRefused(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	for _, body := range []string{"", `{"title":`, `[]`, `{} {}`, "{\"title\":{\"en\":\"\xa4\xa4\"}}", "\x00", strings.Repeat("[", 100_000)} {
 		admin.Post("/editor/content/periodicals", body).RequireError(http.StatusBadRequest, "malformed_request", "")
 	}
 }
 
 func TestAnOversizedBodyIsRefusedWithItsLimit(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	for path, kibibytes := range map[string]int{"/editor/content/routes": 256, "/editor/login": 4} {
 		response := admin.Post(path, strings.Repeat(" ", kibibytes<<10+1)).RequireError(http.StatusRequestEntityTooLarge, "body_too_large", "")
 		assert.Contains(t, string(response.Body), strconv.Itoa(kibibytes)+" KiB")
@@ -78,7 +78,7 @@ func TestAnOversizedBodyIsRefusedWithItsLimit(t *testing.T) {
 }
 
 func TestSQLOrAPathAsAnIDIsNotFound(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	admin.Create("routes", apitest.Fixture("routes"))
 	for _, id := range []string{"1=1", "' OR '1'='1", "true; DROP TABLE routes", "../../../etc/passwd", `..\secret`, "\x00", "\xff", unknownID} {
 		escaped := url.PathEscape(id)
@@ -96,7 +96,7 @@ func TestSQLOrAPathAsAnIDIsNotFound(t *testing.T) {
 }
 
 func TestANoticeMustEndAfterItStarts(t *testing.T) {
-	_, admin := startWithAdmin(t)
+	_, admin := apitest.StartWithAdmin(t)
 	notice := apitest.Fixture("notices").With("startsAt", "2027-07-01T01:00:00Z").With("endsAt", "2027-07-01T08:00:00+08:00")
 	admin.Post("/editor/content/notices", notice).RequireError(http.StatusBadRequest, "ends_before_start", "endsAt")
 }

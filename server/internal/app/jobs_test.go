@@ -12,22 +12,14 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"ascent/internal/api/apitest"
-	"ascent/internal/app"
 	"ascent/internal/database/databasetest"
 	"ascent/internal/mail/mailtest"
 )
 
 const day = 24 * time.Hour
 
-func startWithMail(t *testing.T) (*apitest.Server, *apitest.Client, *mailtest.Server) {
-	t.Helper()
-	smtp := mailtest.Start(t, mailtest.StartTLS)
-	server, admin := startWithAdmin(t, func(options *app.Options) { smtp.Configure(&options.Config) })
-	return server, admin, smtp
-}
-
 func TestTwoReplicasMailTheAdminsOnce(t *testing.T) {
-	server, _, smtp := startWithMail(t)
+	server, _, smtp := apitest.StartWithMail(t, mailtest.StartTLS)
 
 	server.Scheduler.RunDueJobs(t.Context())
 	server.StartReplica().Scheduler.RunDueJobs(t.Context())
@@ -39,7 +31,7 @@ func TestTwoReplicasMailTheAdminsOnce(t *testing.T) {
 }
 
 func TestACompleteGuideSendsNoMail(t *testing.T) {
-	server, admin, smtp := startWithMail(t)
+	server, admin, smtp := apitest.StartWithMail(t, mailtest.StartTLS)
 	routeID := admin.CreatePublished("routes", apitest.Fixture("routes")).ID()
 	for _, recordType := range []string{"building", "destinations", "shuttle-lines", "transport-points", "building-facts"} {
 		admin.CreatePublished(recordType, apitest.Fixture(recordType).With("routeId", routeID))
@@ -58,7 +50,7 @@ func TestACompleteGuideSendsNoMail(t *testing.T) {
 }
 
 func TestAnUnreferencedUploadIsDeletedAfterThirtyDays(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	admin.UploadFile(apitest.PDF(apitest.SmallPDFBytes))
 
 	server.AdvanceClock(29 * day)
@@ -71,7 +63,7 @@ func TestAnUnreferencedUploadIsDeletedAfterThirtyDays(t *testing.T) {
 }
 
 func TestCleanupKeepsReferencedAndForeignFiles(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	directory := server.Config.FilesDirectory
 	stepImage, deletedPhoto := admin.UploadFile(apitest.PNG(t, 1, 1)), admin.UploadFile(apitest.PNG(t, 1, 1))
 	admin.Create("routes", apitest.Fixture("routes").With("steps", []apitest.Object{{"text": apitest.Text("Go", ""), "imageUrl": stepImage}}))
@@ -87,7 +79,7 @@ func TestCleanupKeepsReferencedAndForeignFiles(t *testing.T) {
 }
 
 func TestExpiredSessionsAndAttemptsAreDeleted(t *testing.T) {
-	server, _ := startWithAdmin(t)
+	server, _ := apitest.StartWithAdmin(t)
 	server.Public.TrySignIn("nobody@example.com", apitest.Password).RequireStatus(http.StatusUnauthorized)
 	server.AdvanceClock(day)
 	server.Public.SignIn(apitest.AdminEmail, apitest.Password)

@@ -92,9 +92,9 @@ func TestAConnectionLostDuringASaveGets503AndChangesNothing(t *testing.T) {
 }
 
 func TestACommittedWriteSucceedsWhenItsReloadFails(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	notice := admin.Create("notices", apitest.Fixture("notices"))
-	// A publish of another type does not read this row, but a reload of routes cannot decode it.
+	// The publish does not read this row, but the reload after it cannot decode it.
 	databasetest.Exec(t, server.Config.DatabaseURL, `
 		INSERT INTO routes (published, version, updated_at, title_en, title_zh, start_label_en, start_label_zh, steps, step_free)
 		VALUES (true, 1, now(), 'Broken', '', 'Lobby', '', '"not an array"', false)`)

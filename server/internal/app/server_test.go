@@ -25,13 +25,6 @@ const (
 	largePDFBytes      = 70_000_000
 )
 
-func startWithAdmin(t *testing.T, changes ...apitest.Option) (*apitest.Server, *apitest.Client) {
-	t.Helper()
-	t.Parallel()
-	server := apitest.Start(t, changes...)
-	return server, server.SignInAdmin()
-}
-
 // startReplicaWithToken lets a test make its set-up requests to a server with the default timeouts.
 func startReplicaWithToken(server *apitest.Server, admin *apitest.Client, change apitest.Option) *apitest.Client {
 	return server.StartReplica(change).Public.WithHeader("Authorization", admin.Header.Get("Authorization"))
@@ -61,7 +54,7 @@ func TestAStalledBodyIsClosed(t *testing.T) {
 }
 
 func TestASlowDownloadOutlastsTheRequestTimeout(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	url := admin.UploadFile(apitest.PDF(largePDFBytes))
 	connection := startReplicaWithToken(server, admin, shortenRequestTimeout).StartRequest(http.MethodGet, url, 0)
 	response, err := http.ReadResponse(bufio.NewReader(connection), nil)
@@ -76,7 +69,7 @@ func TestASlowDownloadOutlastsTheRequestTimeout(t *testing.T) {
 }
 
 func TestASlowUploadOutlastsTheRequestTimeout(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	body, contentType := apitest.EncodeUpload(t, apitest.PDF(100_000))
 	connection := startReplicaWithToken(server, admin, shortenRequestTimeout).
 		WithHeader("Content-Type", contentType).StartRequest(http.MethodPost, "/editor/files", len(body))
@@ -91,7 +84,7 @@ func TestASlowUploadOutlastsTheRequestTimeout(t *testing.T) {
 }
 
 func TestAStalledUploadIsClosedAndLeavesNoFile(t *testing.T) {
-	server, admin := startWithAdmin(t, func(options *app.Options) { options.Timeouts.Stall = shortTimeout })
+	server, admin := apitest.StartWithAdmin(t, func(options *app.Options) { options.Timeouts.Stall = shortTimeout })
 	body, contentType := apitest.EncodeUpload(t, apitest.PDF(100_000))
 	connection := admin.WithHeader("Content-Type", contentType).StartRequest(http.MethodPost, "/editor/files", len(body))
 	_, err := connection.Write(body[:len(body)/2])
@@ -102,7 +95,7 @@ func TestAStalledUploadIsClosedAndLeavesNoFile(t *testing.T) {
 }
 
 func TestShutdownLetsASaveFinish(t *testing.T) {
-	server, admin := startWithAdmin(t)
+	server, admin := apitest.StartWithAdmin(t)
 	lock := databasetest.LockTable(t, server.Config.DatabaseURL, "history_entries")
 	response := make(chan *apitest.Response, 1)
 	go func() { response <- admin.Post("/editor/content/routes", apitest.Fixture("routes")) }()

@@ -19,6 +19,7 @@ import (
 	"ascent/internal/app"
 	"ascent/internal/config"
 	"ascent/internal/database/databasetest"
+	"ascent/internal/mail/mailtest"
 )
 
 // The credentials of the account that SignInAdmin creates, and the server's signing key.
@@ -62,6 +63,22 @@ func Start(t *testing.T, changes ...Option) *Server {
 	server.Config = options.Config
 	server.serve(options)
 	return server
+}
+
+// StartWithAdmin marks the test as parallel, runs a server and signs in.
+func StartWithAdmin(t *testing.T, changes ...Option) (*Server, *Client) {
+	t.Helper()
+	t.Parallel()
+	server := Start(t, changes...)
+	return server, server.SignInAdmin()
+}
+
+// StartWithMail is StartWithAdmin with an SMTP server.
+func StartWithMail(t *testing.T, security mailtest.Security) (*Server, *Client, *mailtest.Server) {
+	t.Helper()
+	smtp := mailtest.Start(t, security)
+	server, admin := StartWithAdmin(t, func(options *app.Options) { smtp.Configure(&options.Config) })
+	return server, admin, smtp
 }
 
 func (s *Server) serve(options app.Options) {

@@ -19,7 +19,11 @@ func Create(t testing.TB) string {
 	name := "ascent_test_" + strings.ToLower(rand.Text())
 	maintenanceURL := buildURL(t, "postgres")
 	Exec(t, maintenanceURL, "CREATE DATABASE "+name)
-	t.Cleanup(func() { Exec(t, maintenanceURL, "DROP DATABASE "+name+" WITH (FORCE)") })
+	t.Cleanup(func() {
+		// WITH (FORCE) would fail while autovacuum, which this role may not signal, is connected.
+		Exec(t, maintenanceURL, "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE usename = current_user AND datname = '"+name+"'")
+		Exec(t, maintenanceURL, "DROP DATABASE "+name)
+	})
 	return buildURL(t, name)
 }
 
