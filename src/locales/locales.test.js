@@ -1,3 +1,6 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import en from './en';
 import zh from './zh';
 
@@ -27,6 +30,19 @@ test('both languages have the same keys', () => {
 
 test('both languages interpolate the same values', () => {
   expect(listPlaceholders(zh)).toEqual(listPlaceholders(en));
+});
+
+test('every literal key in the source has a message', () => {
+  const sourceDirectory = path.join(__dirname, '..');
+  const usedKeys = readdirSync(sourceDirectory, { recursive: true })
+    .filter((name) => name.endsWith('.js'))
+    .flatMap(
+      (name) => readFileSync(path.join(sourceDirectory, name), 'utf8').match(/(?<=\bt\(')[\w.-]+/g) ?? [],
+    );
+  const definedKeys = new Set(flattenMessages(en).map(([key]) => key.replace(/_(one|other)$/, '')));
+
+  expect(usedKeys.length).toBeGreaterThan(0);
+  expect(usedKeys.filter((key) => !definedKeys.has(key))).toEqual([]);
 });
 
 test('plurals resolve without Intl.PluralRules', () => {

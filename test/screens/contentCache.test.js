@@ -114,6 +114,8 @@ test('a full device store leaves the app running on fetched content, with a warn
     ...createMemoryStorage(),
     setItem: () => Promise.reject(new Error('database or disk is full')),
   };
+  // redux-persist prints each failed write outside a release.
+  jest.spyOn(console, 'error').mockImplementation(() => {});
 
   await launchApp({ path: 'dining', storage });
 
