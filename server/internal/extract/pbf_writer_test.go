@@ -39,18 +39,24 @@ func encodeDataBlock(elements ...[]byte) []byte {
 }
 
 // encodeStreetBlock writes count ways with highway=primary, from node 1 to node 2.
-func encodeStreetBlock(firstID, count int) []byte {
+func encodeStreetBlock(count int) []byte {
 	ways := make([][]byte, count)
 	for index := range ways {
 		ways[index] = encodeMessageField(3,
-			encodeIntegerField(1, firstID+index), encodeMessageField(2, []byte{1}), encodeMessageField(3, []byte{2}), encodeDeltaField(8, 1, 1))
+			encodeIntegerField(1, index+1), encodeMessageField(2, []byte{1}), encodeMessageField(3, []byte{2}), encodeDeltaField(8, 1, 1))
 	}
 	return encodeDataBlock(ways...)
 }
 
-// listPBFBlocks returns the blocks of a file with a header, two nodes, a full block of 8,000 ways
-// and a last block with one way.
+// listPBFBlocks returns the blocks of a file: a header, two nodes, a full block of 8,000 streets,
+// one untagged way, and a relation with that way as its member.
 func listPBFBlocks() [][]byte {
+	const streetCount = 8000
 	nodes := encodeMessageField(2, encodeDeltaField(1, 1, 1), encodeDeltaField(8, 223000000, 1000), encodeDeltaField(9, 1141600000, 0))
-	return [][]byte{encodeBlock("OSMHeader", nil), encodeDataBlock(nodes), encodeStreetBlock(1, 8000), encodeStreetBlock(8001, 1)}
+	untaggedWay := encodeMessageField(3, encodeIntegerField(1, streetCount+1), encodeDeltaField(8, 1, 1))
+	relation := encodeMessageField(4,
+		encodeIntegerField(1, 1), encodeMessageField(8, []byte{0}), encodeDeltaField(9, streetCount+1), encodeMessageField(10, []byte{1}))
+	return [][]byte{
+		encodeBlock("OSMHeader", nil), encodeDataBlock(nodes), encodeStreetBlock(streetCount), encodeDataBlock(untaggedWay), encodeDataBlock(relation),
+	}
 }

@@ -58,7 +58,10 @@ func readPBF(ctx context.Context, file *os.File) (*Extract, error) {
 	if err != nil {
 		return nil, err
 	}
-	return result, checkLastBlock(result)
+	if isCutBetweenBlocks(result) {
+		return nil, fmt.Errorf("the file is truncated: it ends after %d ways and %d relations", len(result.Ways), len(result.Relations))
+	}
+	return result, nil
 }
 
 func scanObjects(scanner osm.Scanner, nodeCapacity int64) (*Extract, error) {

@@ -1,10 +1,6 @@
 package extract
 
-import (
-	"fmt"
-
-	"github.com/paulmach/osm"
-)
+import "github.com/paulmach/osm"
 
 const (
 	// fullBlockSize is the number of elements that osmium and Osmosis write to a PBF block.
@@ -14,23 +10,22 @@ const (
 	maxOrphanShare = 0.05
 )
 
-// checkLastBlock detects a PBF file that was cut between two blocks, which the format itself cannot:
-// it has no trailer. Such a file ends with a full block, and lacks the relations that its untagged
-// ways exist for. A complete file rarely does the first, and practically never both.
-func checkLastBlock(source *Extract) error {
-	elementType, elementCount := osm.TypeRelation, len(source.Relations)
-	if elementCount == 0 {
-		elementType, elementCount = osm.TypeWay, len(source.Ways)
+// isCutBetweenBlocks detects the truncation that the PBF format cannot, having no trailer. A file
+// lists nodes, then ways, then relations, and an untagged way exists only to be a member of one.
+// So a cut file ends on a full block or before the first relation, and has untagged ways to spare.
+func isCutBetweenBlocks(source *Extract) bool {
+	if len(source.Relations)%fullBlockSize != 0 {
+		return false
 	}
-	if elementCount%fullBlockSize != 0 || measureOrphanShare(source) <= maxOrphanShare {
-		return nil
+	untaggedCount, orphanCount := countUntaggedWays(source)
+	if untaggedCount == 0 {
+		return len(source.Relations) == 0 && len(source.Ways)%fullBlockSize == 0
 	}
-	return fmt.Errorf("the file is truncated: it ends with a full block at %s %d", elementType, elementCount)
+	return float64(orphanCount) > maxOrphanShare*float64(untaggedCount)
 }
 
-// measureOrphanShare returns the share of untagged ways that are members of no relation. Without
-// untagged ways it returns 1, because nothing shows that the relations are complete.
-func measureOrphanShare(source *Extract) float64 {
+// countUntaggedWays also returns how many of the untagged ways are members of no relation.
+func countUntaggedWays(source *Extract) (untaggedCount, orphanCount int) {
 	isMember := map[osm.WayID]bool{}
 	for _, relation := range source.Relations {
 		for _, member := range relation.Members {
@@ -39,7 +34,6 @@ func measureOrphanShare(source *Extract) float64 {
 			}
 		}
 	}
-	var untaggedCount, orphanCount float64
 	for _, way := range source.Ways {
 		if len(way.Tags) > 0 {
 			continue
@@ -49,8 +43,5 @@ func measureOrphanShare(source *Extract) float64 {
 			orphanCount++
 		}
 	}
-	if untaggedCount == 0 {
-		return 1
-	}
-	return orphanCount / untaggedCount
+	return untaggedCount, orphanCount
 }

@@ -21,11 +21,44 @@ const (
 	costToleranceSeconds  = 0.1
 )
 
-func TestDrivesAgreeWithReferenceSearch(t *testing.T) {
+// checkProperty runs with propertySeed unless -rapid.seed gives another.
+func checkProperty(t *testing.T, property func(*rapid.T)) {
 	if seed := flag.Lookup("rapid.seed").Value; seed.String() == "0" {
 		require.NoError(t, seed.Set(propertySeed))
 	}
-	rapid.Check(t, func(t *rapid.T) {
+	rapid.Check(t, property)
+}
+
+func TestWalksAgreeWithBreadthFirstSearch(t *testing.T) {
+	checkProperty(t, func(t *rapid.T) {
+		n := generateNetwork(t)
+		router, start := NewWalker(n.layout.BuildExtract()).SelectRouter(false), n.drawNode(t)
+		anchor, moveCounts := router.NewAnchor(n.locate(start)), n.countMoves(start)
+		for range tripsPerNetwork {
+			destination := n.drawNode(t)
+			route, err := router.FindRoute(anchor, router.NewEndpoint(n.locate(destination)))
+			moveCount, isReachable := moveCounts[destination]
+			require.Equal(t, isReachable, err == nil)
+			require.InDelta(t, moveCount*gridCellMeters, route.Meters, 1)
+		}
+	})
+}
+
+// countMoves returns the least number of streets from start to each node that they connect it with.
+func (n *generatedNetwork) countMoves(start byte) map[byte]int {
+	moveCounts := map[byte]int{start: 0}
+	for pending := []byte{start}; len(pending) > 0; pending = pending[1:] {
+		for _, next := range n.neighbors[pending[0]] {
+			if _, isVisited := moveCounts[next]; !isVisited {
+				moveCounts[next], pending = moveCounts[pending[0]]+1, append(pending, next)
+			}
+		}
+	}
+	return moveCounts
+}
+
+func TestDrivesAgreeWithReferenceSearch(t *testing.T) {
+	checkProperty(t, func(t *rapid.T) {
 		n := generateNetwork(t)
 		router := NewDriveRouter(n.layout.BuildExtract())
 		makers := []func(geo.Point) *Endpoint{router.NewEndpoint, router.NewAnchor}

@@ -101,6 +101,13 @@ func TestRoundaboutCountsExitsAndNotEntries(t *testing.T) {
 	assert.Equal(t, 2, drives.requireRoute('A', 'H').Steps[1].ExitNumber)
 }
 
+func TestPathThatEndsAtStreetTurnsOntoIt(t *testing.T) {
+	layout := extracttest.Draw(50, `
+		A-B-C
+		  D`).AddWays("ABC", road, "name=Austin Road").AddWays("BD", footway)
+	assert.Equal(t, []string{"depart", "left Austin Road"}, newWalks(t, layout).describeSteps('D', 'A'))
+}
+
 func TestTwoTurnsAcrossMedianAreOneUTurn(t *testing.T) {
 	layout := extracttest.Draw(15, `
 		A----B--C

@@ -84,12 +84,14 @@ func (a *turnAutomaton) advance(vertex vertexID, edge edgeID) (vertexID, bool) {
 }
 
 func (a *turnAutomaton) followTrie(history []edgeID, edge edgeID) (vertexID, bool) {
-	vertex, found := vertexID(history[0]), true
+	vertex := vertexID(history[0])
 	for _, travelled := range history[1:] {
-		if vertex, found = a.transitions[transition{from: vertex, edge: travelled}]; !found {
+		next, found := a.transitions[transition{from: vertex, edge: travelled}]
+		if !found {
 			return noVertex, false
 		}
+		vertex = next
 	}
-	vertex, found = a.transitions[transition{from: vertex, edge: edge}]
-	return vertex, found
+	next, found := a.transitions[transition{from: vertex, edge: edge}]
+	return next, found
 }
