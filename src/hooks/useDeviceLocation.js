@@ -49,19 +49,13 @@ export function useDeviceLocation() {
     if (!isActive || !isGranted) {
       return undefined;
     }
+    const timer = setTimeout(() => setHasFailed(true), FIX_TIMEOUT_MS);
     const stopWatching = location.watchPosition(setFix, () => setHasFailed(true));
     return () => {
+      clearTimeout(timer);
       stopWatching();
     };
   }, [isActive, isGranted, location]);
-
-  useEffect(() => {
-    if (!isActive || isGranted === false) {
-      return undefined;
-    }
-    const timer = setTimeout(() => setHasFailed(true), FIX_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [isActive, isGranted]);
 
   return { status: getStatus({ isGranted, fix, hasFailed }), fix: isGranted ? fix : null };
 }

@@ -2,6 +2,7 @@ import { useSelector } from 'react-redux';
 
 import { selectIsOnline } from '../store/deviceSlice';
 import { measureDistance } from '../utils/geometry';
+import { createDeviceEnd } from '../utils/trips';
 import { useBuilding } from './useContent';
 import { useDirections } from './useDirections';
 import { useRouteProgress } from './useRouteProgress';
@@ -10,9 +11,16 @@ import { useScopedState } from './useScopedState';
 /** A trip that starts at a named place is followed once the phone has been this near to its start. */
 const JOIN_METERS = 150;
 
-// How far the phone must move from the start of the last request before the next one is sent.
 const REROUTE_METERS = 50;
 const REPLAN_METERS = 200;
+
+/**
+ * `movedMeters` is the distance from the start of the last request. A route begins on the nearest street, so
+ * being off it is not enough: a phone inside a building would otherwise request the same route for ever.
+ */
+function isResultOutdated({ route, isOffRoute }, movedMeters) {
+  return route ? isOffRoute && movedMeters > REROUTE_METERS : movedMeters > REPLAN_METERS;
+}
 
 /** Returns the ends of `trip` with coordinates where they are known, as they are once an address is resolved. */
 function resolveEnds(trip, results, building) {
@@ -48,8 +56,10 @@ export function useJourney(trip, mode, fix) {
   const result = results[mode];
   const route = result.data?.route;
   const itinerary = openItinerary ?? result.data?.itineraries?.[0];
-  const ends = resolveEnds(trip, results, building);
+  const currentTrip = rerouteStart ? { ...trip, start: createDeviceEnd(rerouteStart) } : trip;
+  const ends = resolveEnds(currentTrip, results, building);
 
+  // Null while the phone is not on this trip, as when the user plans one for a guest.
   const lastStart = rerouteStart ?? (trip?.start.isDeviceLocation ? trip.start : joinPoint);
   const { points, progress, isOffRoute, hasLeftRoute, isUnderway } = useRouteProgress(
     route,
@@ -59,11 +69,9 @@ export function useJourney(trip, mode, fix) {
   if (fix && !lastStart && ends.start && measureDistance(fix, ends.start) <= JOIN_METERS) {
     setJoinPoint(fix);
   }
-  if (fix && lastStart && isOnline && !result.isPending && !openItinerary) {
-    const movedMeters = measureDistance(fix, lastStart);
-    if (route ? isOffRoute && movedMeters > REROUTE_METERS : movedMeters > REPLAN_METERS) {
-      setRerouteStart(fix);
-    }
+  const canReroute = fix && lastStart && isOnline && !result.isPending && !openItinerary;
+  if (canReroute && isResultOutdated({ route, isOffRoute }, measureDistance(fix, lastStart))) {
+    setRerouteStart(fix);
   }
 
   const isGuiding = Boolean(route) && (isUnderway || Boolean(rerouteStart));

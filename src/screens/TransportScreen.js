@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+
 import ComingSoon from '../components/ComingSoon';
 import ContentScreen from '../components/ContentScreen';
 import SegmentedControl from '../components/SegmentedControl';
@@ -7,6 +9,7 @@ import { TRANSPORT_ICONS } from '../config/icons';
 import { TRANSPORT_POINT_MODES } from '../config/travel';
 import { useContent } from '../hooks/useContent';
 import { useLocale } from '../hooks/useLocale';
+import { spacing } from '../styles/metrics';
 import { listPointsOfMode } from '../utils/transportPoints';
 
 const CONTENT_TYPES = ['transport-points'];
@@ -26,13 +29,15 @@ export default function TransportScreen({ navigation, route: { params } }) {
       title={t('transport.title')}
       contentTypes={CONTENT_TYPES}
       toolbar={
-        <SegmentedControl
-          isStacked
-          label={t('transport.modeLabel')}
-          options={options}
-          value={mode}
-          onChange={(value) => navigation.setParams({ mode: value })}
-        />
+        <View style={styles.tabs}>
+          <SegmentedControl
+            isStacked
+            label={t('transport.modeLabel')}
+            options={options}
+            value={mode}
+            onChange={(value) => navigation.setParams({ mode: value })}
+          />
+        </View>
       }
     >
       {points.length === 0 && <ComingSoon icon={TRANSPORT_ICONS[mode]} />}
@@ -43,3 +48,7 @@ export default function TransportScreen({ navigation, route: { params } }) {
     </ContentScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: spacing.gutter, paddingBottom: 10 },
+});

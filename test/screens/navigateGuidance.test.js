@@ -93,6 +93,16 @@ describe('a trip from a typed start', () => {
     expect(screen.getByText('In 300 m')).toBeOnTheScreen();
   });
 
+  test('starts from the position after a new route', async () => {
+    const { moveTo } = await launchJourney({ isLocationGranted: true });
+    await submitPlace('Langham Place');
+    await moveTo(ROUTE_POINTS.start);
+
+    await moveTo(OFF_ROUTE);
+
+    expect(screen.getByRole('button', { name: 'Change start: Your location' })).toBeOnTheScreen();
+  });
+
   test('is left as planned while the phone is somewhere else', async () => {
     const { moveTo, listRequests } = await launchJourney({ isLocationGranted: true });
     await submitPlace('Langham Place');

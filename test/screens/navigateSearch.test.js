@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { createDirections, createStreetRoute, LANGHAM_PLACE, ROUTE_POINTS } from '../../dev/fakes/directions';
 import { NO_REPLY } from '../support/fakeServer';
@@ -17,6 +18,8 @@ async function typeQuery(text) {
   await typeText('Start', text);
   await advanceTime();
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test('places of the same name show their districts', async () => {
   const { server } = await launchJourney();
@@ -98,6 +101,18 @@ test('cancelling a search keeps the trip', async () => {
   await pressControl('Cancel search');
 
   expect(screen.getByText('2.4 km · arrive 08:18')).toBeOnTheScreen();
+});
+
+test("Android's back button cancels a search and stays on the screen", async () => {
+  await launchJourney();
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await typeQuery('lang');
+  const [, pressBack] = addListener.mock.lastCall;
+
+  await act(async () => expect(pressBack()).toBe(true));
+
+  expect(screen.getByLabelText('Start')).toHaveDisplayValue('');
 });
 
 describe('a stale response', () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createItinerary, LANGHAM_PLACE } from '../../dev/fakes/directions';
+import { createItinerary, LANGHAM_PLACE, ROUTE_POINTS } from '../../dev/fakes/directions';
 import { getMapProps, launchJourney, selectMode, submitPlace } from '../support/journeyActions';
 import { advanceTime, pressControl } from '../support/launchApp';
 
@@ -101,6 +101,16 @@ describe('as time passes', () => {
 
     expect(screen.getByText('Nelson Street')).toBeOnTheScreen();
   });
+});
+
+test('the itineraries are requested again from where the user has walked to', async () => {
+  const { moveTo, listRequests } = await launchJourney({ isLocationGranted: true });
+  await selectMode('Public transport');
+  await moveTo(ROUTE_POINTS.start);
+
+  await moveTo(ROUTE_POINTS.corner);
+
+  expect(listRequests('transit').at(-1).start).toEqual(ROUTE_POINTS.corner);
 });
 
 test.each([

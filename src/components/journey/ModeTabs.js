@@ -70,7 +70,7 @@ function ModeFigures({ mode, data, isPending, color }) {
 }
 
 const styles = StyleSheet.create({
-  figures: { minWidth: 78, paddingVertical: 6, alignItems: 'center' },
+  figures: { minWidth: 70, paddingVertical: 6, alignItems: 'center' },
   name: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   emissions: { fontWeight: '500' },
 });

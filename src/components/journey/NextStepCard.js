@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useLocale } from '../../hooks/useLocale';
 import { layout } from '../../styles/layout';
 import { radii, sizes } from '../../styles/metrics';
@@ -35,6 +36,7 @@ export default function NextStepCard({ journey }) {
   const { maneuver, instruction, meters } = describeGuidance(journey, locale);
   const formatLead = (width) =>
     locale.t('journey.inDistance', { distance: formatDistance(meters, locale.t, width) });
+  const isTextLarge = useIsTextLarge();
   useAnnouncement(instruction);
   return (
     <Card isHighlighted style={layout.row}>
@@ -48,7 +50,7 @@ export default function NextStepCard({ journey }) {
             {formatLead('short')}
           </AppText>
         )}
-        <AppText variant="headline" role="heading">
+        <AppText variant={isTextLarge ? 'subtitle' : 'headline'} role="heading">
           {instruction}
         </AppText>
       </View>

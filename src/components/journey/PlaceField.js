@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { MAX_ADDRESS_LENGTH } from '../../config/travel';
 import { useLocale } from '../../hooks/useLocale';
+import { layout } from '../../styles/layout';
 import { sizes } from '../../styles/metrics';
 import { joinDetails } from '../../utils/formatters';
 import { nameTripEnd } from '../../utils/journeyFormatters';
@@ -34,10 +35,8 @@ export default function PlaceField({ form, resolvedPlace }) {
         onPress={() => form.setDraft(place.isDeviceLocation ? '' : name)}
         style={[styles.field, styles.chosen]}
       >
-        <AppText style={styles.name}>
-          {name}
-          {Boolean(district) && <AppText variant="caption">{`  ${district}`}</AppText>}
-        </AppText>
+        <AppText style={styles.name}>{name}</AppText>
+        {Boolean(district) && <AppText variant="caption">{district}</AppText>}
       </Touchable>
     );
   }
@@ -61,6 +60,12 @@ export default function PlaceField({ form, resolvedPlace }) {
 
 const styles = StyleSheet.create({
   field: { flex: 1, minHeight: sizes.touchTarget },
-  chosen: { paddingVertical: 6, justifyContent: 'center' },
-  name: { fontSize: 16 },
+  chosen: {
+    ...layout.wrappingRow,
+    paddingVertical: 6,
+    alignContent: 'center',
+    alignItems: 'baseline',
+    rowGap: 0,
+  },
+  name: { flexShrink: 1, fontSize: 16 },
 });

@@ -32,12 +32,12 @@ export default function MapLayout({ title, footer, hasDirections, contentKey, ch
 
   if (MapView && isOnline) {
     return (
-      <SheetOverMap title={title} footer={footer} contentKey={contentKey} {...sheetProps}>
+      <SheetOverMap footer={footer} contentKey={contentKey} {...sheetProps}>
         <ScrollBody ref={scrollRef}>{children}</ScrollBody>
       </SheetOverMap>
     );
   }
-  const OfflineNotice = hasDirections ? Banner : EmptyState;
+  const OfflineNotice = hasDirections || sheetProps.isHeldOpen ? Banner : EmptyState;
   return (
     <Screen title={title} footer={footer}>
       <OfflineBar contentTypes={CONTENT_TYPES} style={styles.offlineBar} />

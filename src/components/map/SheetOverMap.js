@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useLocale } from '../../hooks/useLocale';
 import { useScopedState } from '../../hooks/useScopedState';
 import { useServices } from '../../hooks/useServices';
@@ -14,38 +15,39 @@ import DraggableSheet, { HANDLE_OVERHANG } from './DraggableSheet';
 import MapCredit from './MapCredit';
 
 const HEADER_HEIGHT = sizes.headerButton + 2 * spacing.gap;
+const CREDIT_HEIGHT = 20;
+const LARGE_TEXT_SHARE = 0.68;
 
 /**
  * A full-bleed map under a sheet. `scene` is the map's `{markers, lines, focusPoints}`.
  * `collapsedShare` is the share of the window that the collapsed sheet covers; `isHeldOpen` holds it expanded.
  */
-export default function SheetOverMap({
-  title,
-  scene,
-  collapsedShare,
-  isHeldOpen,
-  contentKey,
-  ...sheetProps
-}) {
+export default function SheetOverMap({ scene, collapsedShare, isHeldOpen, contentKey, ...sheetProps }) {
   const { MapView } = useServices();
   const { t } = useLocale();
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const [isExpanded, setIsExpanded] = useState(false);
   const [isPanned, setIsPanned] = useScopedState(contentKey, false);
 
   const headerBottom = insets.top + HEADER_HEIGHT;
-  const collapsedHeight = Math.round(height * collapsedShare);
+  const collapsedHeight = Math.round(height * (isTextLarge ? LARGE_TEXT_SHARE : collapsedShare));
   const sheetTop = collapsedHeight - HANDLE_OVERHANG;
 
   return (
-    <View aria-label={title} style={styles.screen}>
+    <View style={styles.screen}>
       <MapView
         {...scene}
         focusPoints={isPanned ? [] : scene.focusPoints}
-        edgePadding={{ top: headerBottom, right: spacing.gutter, bottom: sheetTop, left: spacing.gutter }}
+        edgePadding={{
+          top: headerBottom,
+          right: spacing.gutter,
+          bottom: sheetTop + CREDIT_HEIGHT,
+          left: spacing.gutter,
+        }}
         onPan={() => setIsPanned(true)}
         style={StyleSheet.absoluteFill}
       />

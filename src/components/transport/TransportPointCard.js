@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useLocale } from '../../hooks/useLocale';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/metrics';
@@ -16,6 +17,7 @@ import PointLines from './PointLines';
 export default function TransportPointCard({ point }) {
   const { t, localize } = useLocale();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const name = localize(point.name);
   const walkTime = t('transport.spokenWalkTime', { duration: formatMinutes(point.walkMinutes, t, 'spoken') });
   return (
@@ -24,9 +26,9 @@ export default function TransportPointCard({ point }) {
         aria-label={joinDetails(name, walkTime, point.lines.map(localize).join(', '))}
         accessibilityHint={t('transport.showOnMap')}
         onPress={() => navigation.navigate('Map', { pointId: point.id })}
-        style={styles.button}
+        style={[styles.button, isTextLarge && styles.stackedButton]}
       >
-        <View style={styles.walk}>
+        <View style={isTextLarge ? layout.wrappingRow : styles.walk}>
           <AppText variant="title" color="primary" isTabular>
             {point.walkMinutes}
           </AppText>
@@ -34,9 +36,10 @@ export default function TransportPointCard({ point }) {
             {t('transport.walkUnit')}
           </AppText>
         </View>
-        <View style={styles.text}>
+        <View style={[styles.text, !isTextLarge && layout.fill]}>
           <AppText variant="subtitle">
-            {name} <Icon name="location-outline" size={16} />
+            {`${name}\u00A0`}
+            <Icon name="location-outline" size={16} />
           </AppText>
           <PointLines lines={point.lines} />
         </View>
@@ -48,8 +51,9 @@ export default function TransportPointCard({ point }) {
 
 const styles = StyleSheet.create({
   card: { ...layout.row, padding: 0, paddingRight: 14, gap: spacing.small },
-  button: { ...layout.wrappingRow, flex: 1, paddingVertical: 14, paddingLeft: 14, columnGap: 14 },
+  button: { ...layout.row, flex: 1, paddingVertical: 14, paddingLeft: 14 },
+  stackedButton: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   walk: { minWidth: 52, alignItems: 'center' },
   walkUnit: { fontSize: 12, lineHeight: 14 },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 6 },
+  text: { gap: 6 },
 });

@@ -28,7 +28,7 @@ export default {
   arrived: 'You have arrived',
   rerouting: 'Finding a new route…',
   offRoute: 'You have left the route',
-  continueInside: 'Continue inside to level {{level}}',
+  continueInside: 'Continue inside to level\u00A0{{level}}',
   continueFromValet: 'Continue inside from valet parking',
   findLobby: 'Find your lobby',
   openInMaps: 'Open in maps app',

@@ -11,7 +11,7 @@ export default {
   walkFromTower: 'Walk from the tower',
   emissions: {
     title: 'The greener way here',
-    subtitle: 'CO₂e for one person over {{kilometers}} km',
+    subtitle: 'CO₂e for one person over {{kilometers}}\u00A0km',
     source: 'Estimates from the UK government’s 2025 conversion factors.',
   },
 };
