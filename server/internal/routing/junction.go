@@ -44,7 +44,7 @@ func (n *network) classifyJunction(from, to edgeID) Maneuver {
 // findContinuations fills in the continuations of every segment.
 func (n *network) findContinuations() {
 	for edge := range edgeID(n.edgeCount()) {
-		exit, found := n.findRival(edge, edge.reverse())
+		exit, found := n.findAlternativeExit(edge, edge.reverse())
 		if !found || n.classifyJunction(edge, exit) != Straight {
 			exit = noEdge
 		}
@@ -59,17 +59,17 @@ func (n *network) chooseTurn(from, to edgeID) Maneuver {
 	}
 	degrees := n.measureTurn(from, to)
 	fromWay, toWay := n.way(from), n.way(to)
-	rival, hasRival := n.findRival(from, to)
-	if !hasRival {
+	alternative, hasAlternative := n.findAlternativeExit(from, to)
+	if !hasAlternative {
 		if fromWay.Name.En == toWay.Name.En || abs(degrees) < turnDegrees {
 			return Straight
 		}
 		return classifyTurn(degrees)
 	}
 
-	rivalDegrees := n.measureTurn(from, rival)
-	staysOnStreet := continuesStreet(fromWay, toWay) && !continuesStreet(fromWay, n.way(rival))
-	isClearlyStraightest := abs(degrees)+clearForkDegrees <= abs(rivalDegrees)
+	alternativeDegrees := n.measureTurn(from, alternative)
+	staysOnStreet := continuesStreet(fromWay, toWay) && !continuesStreet(fromWay, n.way(alternative))
+	isClearlyStraightest := abs(degrees)+clearForkDegrees <= abs(alternativeDegrees)
 	switch {
 	case abs(degrees) >= turnDegrees:
 		return classifyTurn(degrees)
@@ -78,13 +78,13 @@ func (n *network) chooseTurn(from, to edgeID) Maneuver {
 	case abs(degrees) >= slightTurnDegrees:
 		return classifyTurn(degrees)
 	default:
-		return chooseSide(degrees-rivalDegrees, KeepLeft, KeepRight)
+		return chooseSide(degrees-alternativeDegrees, KeepLeft, KeepRight)
 	}
 }
 
-// findRival returns the straightest exit other than to that a traveller might take by mistake.
+// findAlternativeExit returns the straightest exit other than to that a traveller might take by mistake.
 // Nobody mistakes a driveway for the street.
-func (n *network) findRival(from, to edgeID) (rival edgeID, found bool) {
+func (n *network) findAlternativeExit(from, to edgeID) (alternative edgeID, found bool) {
 	leastDegrees := halfCircle
 	isOnServiceRoad := n.way(to).Kind == profile.ServiceRoad
 	for _, exit := range n.exitsAfter(from) {
@@ -94,10 +94,10 @@ func (n *network) findRival(from, to edgeID) (rival edgeID, found bool) {
 		degrees := abs(n.measureTurn(from, exit))
 		if degrees < leastDegrees && n.allowsEdge(exit) &&
 			(isOnServiceRoad || n.way(exit).Kind != profile.ServiceRoad) {
-			rival, leastDegrees, found = exit, degrees, true
+			alternative, leastDegrees, found = exit, degrees, true
 		}
 	}
-	return rival, found
+	return alternative, found
 }
 
 func continuesStreet(from, to *profile.Way) bool {

@@ -31,7 +31,7 @@ const (
 	slightTurnDegrees = 35
 	turnDegrees       = 55
 	sharpTurnDegrees  = 135
-	// clearForkDegrees is how much straighter than its rival a branch must be to need no instruction.
+	// clearForkDegrees is how much straighter than the alternative a branch must be to need no instruction.
 	clearForkDegrees = 20
 )
 

@@ -50,7 +50,7 @@ func (r *Router) indexArrivals(points []geo.Point) *adjacency[arrival] {
 	var edges []edgeID
 	var arrivals []arrival
 	for pointIndex, point := range points {
-		position, err := r.snapToMainStreets(point, backward)
+		position, err := r.snapStandalonePoint(point, backward)
 		if err != nil {
 			continue
 		}
@@ -73,7 +73,7 @@ func (r *Router) indexArrivals(points []geo.Point) *adjacency[arrival] {
 // limitMeters long. Its only error is ErrStartTooFar.
 func (i *PointIndex) FindReachable(origin geo.Point, limitMeters float64, stepFree bool) ([]Reach, error) {
 	router := i.walker.SelectRouter(stepFree)
-	position, err := router.snapToMainStreets(origin, forward)
+	position, err := router.snapStandalonePoint(origin, forward)
 	if errors.Is(err, ErrNoStepFreeRoute) {
 		return nil, nil
 	}

@@ -74,7 +74,7 @@ func TestStepFreeWalkDoesNotSnapPastSteps(t *testing.T) {
 	assert.ErrorIs(t, newStepFreeWalks(t, layout).findError('A', 'D'), ErrNoStepFreeRoute)
 }
 
-func TestStepFreeWalkBlamesStepsOnlyWhenTheyAreTheCause(t *testing.T) {
+func TestStepFreeWalkBetweenUnconnectedPathsIsNotConnected(t *testing.T) {
 	layout := extracttest.Draw(600, "AB CD").AddWays("AB CD", footway)
 	assert.ErrorIs(t, newStepFreeWalks(t, layout).findError('A', 'D'), ErrNotConnected)
 }

@@ -8,9 +8,9 @@ import (
 	"ascent/internal/routing/profile"
 )
 
-// stepFreeSlackMeters is how much farther than an ordinary walk a step-free one may snap. Any
+// stepFreeToleranceMeters is how much farther than an ordinary walk a step-free one may snap. Any
 // farther, and the straight line to the street would hide the very steps that it must avoid.
-const stepFreeSlackMeters = 30
+const stepFreeToleranceMeters = 30
 
 // Walker finds walks with and without steps. It is safe for concurrent use.
 type Walker struct {
@@ -66,7 +66,7 @@ func (w *Walker) FindWalk(from, to geo.Point, stepFree bool) (Walk, error) {
 // checkStepFreePath returns the error of a step-free trip, given the result of its search. It
 // compares with the ordinary walk between the same ends to tell whether steps are the cause.
 func (r *Router) checkStepFreePath(ends [2]*Endpoint, found path, searchErr error) error {
-	if searchErr == nil && staysWithinSlack(found.snaps, [2]snap{}) {
+	if searchErr == nil && isWithinTolerance(found.snaps, [2]snap{}) {
 		return nil
 	}
 	ordinary, err := r.withSteps.findSnaps([2]*Endpoint{
@@ -76,13 +76,13 @@ func (r *Router) checkStepFreePath(ends [2]*Endpoint, found path, searchErr erro
 	if err != nil {
 		return err
 	}
-	if searchErr != nil || !staysWithinSlack(found.snaps, ordinary) {
+	if searchErr != nil || !isWithinTolerance(found.snaps, ordinary) {
 		return ErrNoStepFreeRoute
 	}
 	return nil
 }
 
-func staysWithinSlack(stepFree, ordinary [2]snap) bool {
-	return stepFree[forward].distanceMeters <= ordinary[forward].distanceMeters+stepFreeSlackMeters &&
-		stepFree[backward].distanceMeters <= ordinary[backward].distanceMeters+stepFreeSlackMeters
+func isWithinTolerance(stepFree, ordinary [2]snap) bool {
+	return stepFree[forward].distanceMeters <= ordinary[forward].distanceMeters+stepFreeToleranceMeters &&
+		stepFree[backward].distanceMeters <= ordinary[backward].distanceMeters+stepFreeToleranceMeters
 }

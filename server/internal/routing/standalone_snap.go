@@ -6,17 +6,17 @@ import "ascent/internal/geo"
 // end is unknown, to reach a larger component than a fragment such as an unconnected platform.
 const fragmentBypassMeters = 100
 
-// snapToMainStreets snaps a point that has no particular other end: to the nearest segment of the
+// snapStandalonePoint snaps a point that has no particular other end: to the nearest segment of the
 // largest component close by. Its errors are ErrStartTooFar and ErrNoStepFreeRoute.
-func (r *Router) snapToMainStreets(point geo.Point, along direction) (snap, error) {
+func (r *Router) snapStandalonePoint(point geo.Point, along direction) (snap, error) {
 	end := r.NewEndpoint(point)
 	radiusMeters := end.nearest.distanceMeters + fragmentBypassMeters
 	if r.withSteps != nil {
-		ordinary, err := r.withSteps.snapToMainStreets(point, along)
+		ordinary, err := r.withSteps.snapStandalonePoint(point, along)
 		if err != nil {
 			return snap{}, err
 		}
-		radiusMeters = ordinary.distanceMeters + stepFreeSlackMeters
+		radiusMeters = ordinary.distanceMeters + stepFreeToleranceMeters
 		if !end.isNearStreet || end.nearest.distanceMeters > radiusMeters {
 			return snap{}, ErrNoStepFreeRoute
 		}
