@@ -1,12 +1,13 @@
 import { toHongKongTime } from './hongKongTime';
-import { DAY_MS, getDayStart } from './serviceDays';
+import { DAY_MS, getDayStart, getTimeOfDay, MINUTE_MS } from './serviceDays';
 
 export function formatDepartureTime(departure) {
-  return toHongKongTime(departure).format('HH:mm');
+  const minutes = getTimeOfDay(departure) / MINUTE_MS;
+  return [Math.floor(minutes / 60), minutes % 60].map((part) => String(part).padStart(2, '0')).join(':');
 }
 
 /** Returns how many Hong Kong midnights lie between `now` and `departure`. */
-export function countDaysUntil(departure, now) {
+function countDaysUntil(departure, now) {
   return (getDayStart(departure) - getDayStart(now)) / DAY_MS;
 }
 

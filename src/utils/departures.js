@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { findResumptionTime, findSuspension } from './notices';
 import { classifyDay, DAY_MS, getDayStart, MINUTE_MS } from './serviceDays';
 
@@ -26,14 +28,15 @@ export function listTimetable(line, dayType, dayStart) {
   );
 }
 
-function listServiceDay({ line, holidays }, dayStart) {
-  return listTimetable(line, classifyDay(dayStart, holidays).dayType, dayStart);
-}
+// Memoised, because every clock tick asks for the same days.
+const listServiceDay = weakMapMemoize((line, holidays, dayStart) =>
+  listTimetable(line, classifyDay(dayStart, holidays).dayType, dayStart),
+);
 
 /** Returns a service day's departures, together with the previous day's from 24:00 on. */
-export function listDayDepartures(schedule, dayStart) {
-  const carriedOver = listServiceDay(schedule, dayStart - DAY_MS).filter((time) => time >= dayStart);
-  return sortUnique([...carriedOver, ...listServiceDay(schedule, dayStart)]);
+export function listDayDepartures({ line, holidays }, dayStart) {
+  const carriedOver = listServiceDay(line, holidays, dayStart - DAY_MS).filter((time) => time >= dayStart);
+  return sortUnique([...carriedOver, ...listServiceDay(line, holidays, dayStart)]);
 }
 
 export function isSuspended({ line, notices }, time) {
@@ -76,6 +79,6 @@ export function listOperatingDepartures(schedule, earliestTime) {
   const dayStart = getDayStart(earliestTime);
   return sortUnique([
     ...listDayDepartures(schedule, dayStart),
-    ...listServiceDay(schedule, dayStart + DAY_MS),
+    ...listServiceDay(schedule.line, schedule.holidays, dayStart + DAY_MS),
   ]).filter((time) => time >= earliestTime && !isSuspended(schedule, time));
 }

@@ -3,7 +3,7 @@ import { MINUTE_MS } from './serviceDays';
 
 // A reminder is `{lineId, lineName, departure, leadMinutes}`.
 
-export const LEAD_MINUTE_OPTIONS = [5, 10, 15, 30];
+const LEAD_MINUTE_OPTIONS = [5, 10, 15, 30];
 
 /** A reminder follows a departure that a new timetable shifts by at most this much. */
 const MAX_SHIFT_MS = 30 * MINUTE_MS;

@@ -2,8 +2,9 @@ import { toHongKongTime } from './hongKongTime';
 
 export const MINUTE_MS = 60_000;
 
-/** Hong Kong has no daylight saving time, so every day has this length. */
+// Hong Kong has no daylight saving time, so work that runs for each departure needs no moment object.
 export const DAY_MS = 24 * 60 * MINUTE_MS;
+const UTC_OFFSET_MS = 8 * 60 * MINUTE_MS;
 
 export const DAY_TYPES = ['weekday', 'saturday', 'sunday_holiday'];
 
@@ -17,9 +18,14 @@ function getDayType(weekday, isHoliday) {
   return weekday === SATURDAY ? 'saturday' : 'weekday';
 }
 
+/** Returns the milliseconds since midnight in Hong Kong. */
+export function getTimeOfDay(time) {
+  return (time + UTC_OFFSET_MS) % DAY_MS;
+}
+
 /** Returns the epoch milliseconds of the Hong Kong midnight at or before `time`. */
 export function getDayStart(time) {
-  return toHongKongTime(time).startOf('day').valueOf();
+  return time - getTimeOfDay(time);
 }
 
 /** Returns the day type of the Hong Kong date of `time`, and its holiday if it is one. */
@@ -31,5 +37,5 @@ export function classifyDay(time, holidays) {
 }
 
 export function isDeviceOnHongKongTime(time) {
-  return -new Date(time).getTimezoneOffset() === toHongKongTime(time).utcOffset();
+  return -new Date(time).getTimezoneOffset() * MINUTE_MS === UTC_OFFSET_MS;
 }

@@ -12,7 +12,10 @@ test.beforeEach(async ({ page, app }) => {
 
 test("an issue is downloaded from the server and shows the PDF's pages", async ({ page }) => {
   await expect(page.getByText('Page 1 of 5')).toBeVisible();
-  await expect(page.getByRole('img', { name: /The Winter Issue/ }).first()).toBeInViewport();
+
+  await page.getByRole('button', { name: 'Next page' }).click();
+
+  await expect(page.getByRole('img', { name: /The harbour in winter/ })).toBeInViewport({ ratio: 0.9 });
 });
 
 test('a downloaded issue opens at the last page after a cold start offline', async ({ page, app }) => {

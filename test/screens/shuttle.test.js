@@ -9,6 +9,10 @@ const twoLines = {
   'shuttle-lines': [createLine({ weekday: ['08:30'] }), createLoopLine({ weekday: ['08:20'] })],
 };
 
+const hourlyLine = {
+  'shuttle-lines': [createLine({ weekday: Array.from({ length: 13 }, (_, index) => `${index + 10}:00`) })],
+};
+
 const getShuttleCard = () => screen.getByRole('button', { name: /^Next shuttle/ });
 
 describe('Shuttle', () => {
@@ -27,14 +31,21 @@ describe('Shuttle', () => {
   });
 
   test('folds earlier departures away until asked', async () => {
-    const weekday = Array.from({ length: 13 }, (_, index) => `${index + 10}:00`);
-    const content = { 'shuttle-lines': [createLine({ weekday })] };
-    await launchApp({ path: 'shuttle', content, now: '2027-01-11T21:30:00+08:00' });
+    await launchApp({ path: 'shuttle', content: hourlyLine, now: '2027-01-11T21:30:00+08:00' });
     expect(screen.queryByText('10:00')).not.toBeOnTheScreen();
 
     await pressControl('Show 3 earlier departures');
 
     expect(screen.getByLabelText('10:00, departed')).toBeOnTheScreen();
+  });
+
+  test('folds later departures away until asked', async () => {
+    await launchApp({ path: 'shuttle', content: hourlyLine });
+    expect(screen.queryByText('22:00')).not.toBeOnTheScreen();
+
+    await pressControl('Show all 13 departures today');
+
+    expect(screen.getByRole('button', { name: '22:00' })).toBeOnTheScreen();
   });
 
   test("shows another day type's timetable", async () => {

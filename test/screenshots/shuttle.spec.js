@@ -52,9 +52,9 @@ captureScreen(
     departures: {
       prepare: ({ page, t }) =>
         page
-          .getByText(t('shuttle.fullTimetable'))
+          .getByRole('button', { name: t('shuttle.departure.next', { time: '' }) })
           .first()
-          .evaluate((element) => element.scrollIntoView({ block: 'end' })),
+          .evaluate((element) => element.scrollIntoView({ block: 'center' })),
     },
     warning: {
       async setUp({ editor }) {

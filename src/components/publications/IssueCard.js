@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useIssueActions } from '../../hooks/useIssueActions';
@@ -18,7 +18,8 @@ import CoverRow from './CoverRow';
 import IssueCover from './IssueCover';
 import IssueStatus from './IssueStatus';
 
-const COVER_WIDTH = 76;
+const MAX_COVER_WIDTH = 78;
+const COVER_SHARE_OF_WINDOW = 0.2;
 
 function TransferProgress({ issue, receivedBytes }) {
   const { t, localize } = useLocale();
@@ -38,9 +39,10 @@ function TransferProgress({ issue, receivedBytes }) {
 
 function IssueSummary({ entry, transfer }) {
   const { t, localize } = useLocale();
+  const coverWidth = Math.min(MAX_COVER_WIDTH, useWindowDimensions().width * COVER_SHARE_OF_WINDOW);
   const { issue } = entry;
   return (
-    <CoverRow cover={<IssueCover coverUrl={issue.coverUrl} style={styles.cover} />}>
+    <CoverRow cover={<IssueCover coverUrl={issue.coverUrl} style={{ width: coverWidth }} />}>
       <AppText variant="subtitle">{localize(issue.title)}</AppText>
       {transfer ? (
         <TransferProgress issue={issue} receivedBytes={transfer.receivedBytes} />
@@ -110,6 +112,5 @@ export default function IssueCard({ entry }) {
 
 const styles = StyleSheet.create({
   row: { ...layout.row, gap: spacing.small },
-  cover: { width: COVER_WIDTH },
   details: { marginBottom: spacing.small },
 });

@@ -50,7 +50,7 @@ export default function IssueReader({ download, onError }) {
           onPress={() => pdfViewRef.current.setPage(page - 1)}
         />
         <View style={styles.position}>
-          <AppText variant="strong" isTabular style={styles.pageLabel}>
+          <AppText variant="strong" isTabular maxFontSizeMultiplier={1.5} style={styles.pageLabel}>
             {pageLabel}
           </AppText>
           <ProgressBar fraction={isLoaded ? page / pageCount : 0} label={t('publications.reader.progress')} />

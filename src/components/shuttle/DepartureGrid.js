@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useLocale } from '../../hooks/useLocale';
@@ -19,7 +19,7 @@ const TEXT_COLORS = {
   upcoming: 'onSurface',
 };
 
-function DepartureCell({ departure, state, minWidth, onPress }) {
+const DepartureCell = memo(function DepartureCell({ departure, state, minWidth, onPress }) {
   const { t } = useLocale();
   const styles = useStyles();
   const time = formatDepartureTime(departure);
@@ -44,7 +44,7 @@ function DepartureCell({ departure, state, minWidth, onPress }) {
       </AppText>
     </Container>
   );
-}
+});
 
 /**
  * Times in as many equal columns as the width and the text size allow.

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { useLocale } from '../../hooks/useLocale';
 import { describeInactiveLine } from '../../utils/departureText';
 import ListRow from '../ListRow';
@@ -8,8 +10,12 @@ const STATUS_STYLES = {
 };
 
 /** Says why a line has no next departure today, and when it runs again. */
-export default function InactiveLine({ status, style }) {
+export default function InactiveLine({ status }) {
   const { t } = useLocale();
   const { title, detail } = describeInactiveLine(status, t);
-  return <ListRow {...STATUS_STYLES[status.kind]} title={title} subtitle={detail} style={style} />;
+  return <ListRow {...STATUS_STYLES[status.kind]} title={title} subtitle={detail} style={styles.row} />;
 }
+
+const styles = StyleSheet.create({
+  row: { minHeight: 0, paddingVertical: 0 },
+});

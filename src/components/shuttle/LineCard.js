@@ -55,7 +55,7 @@ export default function LineCard({ line, isPinnable }) {
           <TodayDepartures schedule={schedule} status={status} onPressDeparture={setRequestedDeparture} />
         </>
       ) : (
-        <InactiveLine status={status} style={styles.inactive} />
+        <InactiveLine status={status} />
       )}
       <LineReminders lineId={line.id} dayStart={status.dayStart} />
       <View>
@@ -91,6 +91,5 @@ export default function LineCard({ line, isPinnable }) {
 
 const styles = StyleSheet.create({
   card: { ...layout.column, paddingBottom: 2 },
-  inactive: { minHeight: 0, paddingVertical: 0 },
   actions: { ...layout.wrappingRow, rowGap: 0, paddingTop: 2, justifyContent: 'space-between' },
 });

@@ -8,15 +8,14 @@ import { selectIsContentLoading } from '../../store/contentSlice';
 import { selectNow } from '../../store/deviceSlice';
 import { selectPinnedLineId, selectShuttleContent, SHUTTLE_CONTENT_TYPES } from '../../store/shuttleSlice';
 import { layout } from '../../styles/layout';
+import { describeInactiveLine } from '../../utils/departureText';
 import { joinDetails } from '../../utils/formatters';
 import { getFeaturedStatus } from '../../utils/lineStatus';
 import { isDeviceOnHongKongTime } from '../../utils/serviceDays';
 import AppText from '../AppText';
 import Card from '../Card';
 import Icon from '../Icon';
-import ListRow from '../ListRow';
 import Skeleton from '../Skeleton';
-import InactiveLine from './InactiveLine';
 import NextDeparture from './NextDeparture';
 
 const CARD_HEIGHT = 110;
@@ -27,6 +26,21 @@ const selectFeaturedStatus = (state) =>
     selectNow(state),
   );
 
+function StatusMessage({ title, detail, color }) {
+  return (
+    <View style={styles.message}>
+      <AppText variant="headline" color={color} maxFontSizeMultiplier={1.6}>
+        {title}
+      </AppText>
+      {detail && (
+        <AppText variant="strong" color="primary">
+          {detail}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
 function FeaturedLine({ status }) {
   const { t, localize } = useLocale();
   const line = useContentRecord('shuttle-lines', status.lineId);
@@ -35,7 +49,10 @@ function FeaturedLine({ status }) {
       {status.kind === 'running' ? (
         <NextDeparture departure={status.nextDeparture} />
       ) : (
-        <InactiveLine status={status} style={styles.row} />
+        <StatusMessage
+          {...describeInactiveLine(status, t)}
+          color={status.kind === 'suspended' ? 'error' : 'onSurface'}
+        />
       )}
       <AppText variant="caption">
         {joinDetails(
@@ -64,12 +81,10 @@ export default function NextShuttleCard() {
         {status ? (
           <FeaturedLine status={status} />
         ) : (
-          <ListRow
-            icon="bus-outline"
-            title={t('shuttle.noTimetable')}
-            subtitle={t('shuttle.tenantsOnly')}
-            style={styles.row}
-          />
+          <>
+            <StatusMessage title={t('shuttle.noTimetable')} />
+            <AppText variant="caption">{t('shuttle.tenantsOnly')}</AppText>
+          </>
         )}
       </View>
       <Icon name="chevron-forward" />
@@ -79,5 +94,5 @@ export default function NextShuttleCard() {
 
 const styles = StyleSheet.create({
   card: { ...layout.row, minHeight: CARD_HEIGHT },
-  row: { paddingVertical: 6 },
+  message: { paddingVertical: 3 },
 });

@@ -7,19 +7,26 @@ import AppText from '../AppText';
 import Button from '../Button';
 import DepartureGrid from './DepartureGrid';
 
-const MIN_VISIBLE_COUNT = 10;
+const VISIBLE_COUNT = 10;
 const VISIBLE_PAST_COUNT = 2;
 
-/** The departures of a running line, with most of those that have left folded away. */
+/** The departures of a running line, folded to those around the next one. */
 export default function TodayDepartures({ schedule, status, onPressDeparture }) {
   const { t } = useLocale();
   const [isExpanded, setIsExpanded] = useState(false);
   const departures = listDayDepartures(schedule, status.dayStart);
-  const foldableCount = Math.min(
-    status.pastCount - VISIBLE_PAST_COUNT,
-    departures.length - MIN_VISIBLE_COUNT,
+  const firstIndex = Math.max(
+    0,
+    Math.min(status.pastCount - VISIBLE_PAST_COUNT, departures.length - VISIBLE_COUNT),
   );
-  const hiddenCount = isExpanded ? 0 : Math.max(0, foldableCount);
+  const visibleDepartures = isExpanded
+    ? departures
+    : departures.slice(firstIndex, firstIndex + VISIBLE_COUNT);
+  const hiddenCount = departures.length - visibleDepartures.length;
+  const expandLabel =
+    hiddenCount === firstIndex
+      ? t('shuttle.showEarlier', { count: hiddenCount })
+      : t('shuttle.showAll', { departureCount: departures.length });
 
   function getDepartureState(departure) {
     if (departure < departures[status.pastCount]) {
@@ -34,11 +41,11 @@ export default function TodayDepartures({ schedule, status, onPressDeparture }) 
   return (
     <>
       <DepartureGrid
-        departures={departures.slice(hiddenCount)}
+        departures={visibleDepartures}
         getState={getDepartureState}
         onPressDeparture={onPressDeparture}
       />
-      {departures.some((departure) => getDepartureState(departure) === 'suspended') && (
+      {visibleDepartures.some((departure) => getDepartureState(departure) === 'suspended') && (
         <AppText variant="caption" color="error">
           {t('shuttle.someSuspended')}
         </AppText>
@@ -46,9 +53,9 @@ export default function TodayDepartures({ schedule, status, onPressDeparture }) 
       {hiddenCount > 0 && (
         <Button
           variant="text"
-          label={t('shuttle.showEarlier', { count: hiddenCount })}
+          label={expandLabel}
           onPress={() => setIsExpanded(true)}
-          style={styles.showEarlier}
+          style={styles.expand}
         />
       )}
     </>
@@ -56,5 +63,5 @@ export default function TodayDepartures({ schedule, status, onPressDeparture }) 
 }
 
 const styles = StyleSheet.create({
-  showEarlier: { alignSelf: 'flex-start', marginVertical: -8 },
+  expand: { alignSelf: 'flex-start', marginVertical: -8 },
 });

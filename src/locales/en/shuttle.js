@@ -55,6 +55,7 @@ export default {
     suspended: 'Your {{time}} reminder was cancelled: {{line}} is suspended.',
   },
   resumes: 'Resumes: {{day}}, {{time}}',
+  showAll: 'Show all {{departureCount}} departures today',
   showEarlier_one: 'Show {{count}} earlier departure',
   showEarlier_other: 'Show {{count}} earlier departures',
   someSuspended: 'Crossed-out departures are suspended.',

@@ -55,6 +55,7 @@ export default {
     suspended: '{{line}}暫停服務，{{time}} 班次的提醒已取消。',
   },
   resumes: '恢復服務：{{day}} {{time}}',
+  showAll: '顯示今日全部 {{departureCount}} 個班次',
   showEarlier_one: '顯示較早的 {{count}} 個班次',
   showEarlier_other: '顯示較早的 {{count}} 個班次',
   someSuspended: '劃去的班次暫停服務。',
