@@ -3,7 +3,6 @@ package api_test
 import (
 	"fmt"
 	"net/http"
-	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -70,8 +69,7 @@ func TestSecretsAndLocationsAreAbsentFromTheLog(t *testing.T) {
 	server.Stop()
 
 	assert.Contains(t, server.Logs(), "disk_full")
-	token := strings.TrimPrefix(admin.Header.Get("Authorization"), "Bearer ")
-	for _, marker := range []string{apitest.Password, wrongPassword, newPassword, "$2a$", token, code, apitest.AdminEmail, "22.987654", "114.123456", "Marker"} {
+	for _, marker := range []string{apitest.Password, wrongPassword, newPassword, "$2a$", admin.Token(), code, apitest.AdminEmail, "22.987654", "114.123456", "Marker"} {
 		assert.NotContains(t, server.Logs(), marker)
 	}
 }

@@ -2,9 +2,9 @@ package api
 
 import (
 	"net/http"
-	"strings"
 
 	"github.com/gin-gonic/gin"
+	jwtrequest "github.com/golang-jwt/jwt/v5/request"
 
 	"ascent/internal/apperror"
 	"ascent/internal/auth"
@@ -13,7 +13,8 @@ import (
 const sessionKey = "session"
 
 func (h *handlers) requireSession(c *gin.Context) error {
-	token := strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer ")
+	// Without a bearer token, token is blank and Authenticate refuses it.
+	token, _ := jwtrequest.BearerExtractor{}.ExtractToken(c.Request)
 	session, err := h.Accounts.Authenticate(c.Request.Context(), token)
 	if err == nil {
 		c.Set(sessionKey, session)

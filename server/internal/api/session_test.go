@@ -33,7 +33,7 @@ func TestASessionLastsTwelveHours(t *testing.T) {
 func TestAForgedTokenForARealSessionIsRefused(t *testing.T) {
 	_, admin := apitest.StartWithAdmin(t)
 	var claims jwt.RegisteredClaims
-	_, _, err := jwt.NewParser().ParseUnverified(strings.TrimPrefix(admin.Header.Get("Authorization"), "Bearer "), &claims)
+	_, _, err := jwt.NewParser().ParseUnverified(admin.Token(), &claims)
 	require.NoError(t, err)
 	signIn := func(method jwt.SigningMethod, claims jwt.Claims, key any) *apitest.Client {
 		token, err := jwt.NewWithClaims(method, claims).SignedString(key)
@@ -47,6 +47,11 @@ func TestAForgedTokenForARealSessionIsRefused(t *testing.T) {
 	requireSignedOut(signIn(jwt.SigningMethodHS256, claims, []byte("another key")))
 	requireSignedOut(signIn(jwt.SigningMethodHS512, claims, secret))
 	requireSignedOut(signIn(jwt.SigningMethodHS256, jwt.RegisteredClaims{ID: claims.ID}, secret))
+}
+
+func TestTheBearerSchemeIgnoresCase(t *testing.T) {
+	_, admin := apitest.StartWithAdmin(t)
+	admin.WithHeader("Authorization", "bearer "+admin.Token()).Get("/editor/me").RequireOK()
 }
 
 func TestSignOutEndsOnlyItsOwnSession(t *testing.T) {

@@ -15,8 +15,8 @@ import (
 
 const (
 	wrongPassword = "not the password"
-	// clockSlackSeconds allows for the real time that passes during a test.
-	clockSlackSeconds = 120
+	// clockToleranceSeconds allows for the real time that passes during a test.
+	clockToleranceSeconds = 120
 )
 
 // failSignIns sends wrong passwords for the admin and returns the last response.
@@ -31,7 +31,7 @@ func requireLock(t *testing.T, response *apitest.Response, expected time.Duratio
 	t.Helper()
 	actual, err := strconv.Atoi(response.RequireError(http.StatusLocked, "account_locked", "").Header.Get("Retry-After"))
 	require.NoError(t, err)
-	assert.InDelta(t, expected.Seconds(), actual, clockSlackSeconds)
+	assert.InDelta(t, expected.Seconds(), actual, clockToleranceSeconds)
 }
 
 func TestAcceptanceCheck12FifthWrongPasswordLocksForFifteenMinutes(t *testing.T) {

@@ -27,7 +27,7 @@ const (
 
 // startReplicaWithToken lets a test make its set-up requests to a server with the default timeouts.
 func startReplicaWithToken(server *apitest.Server, admin *apitest.Client, change apitest.Option) *apitest.Client {
-	return server.StartReplica(change).Public.WithHeader("Authorization", admin.Header.Get("Authorization"))
+	return server.StartReplica(change).Public.WithToken(admin.Token())
 }
 
 func shortenRequestTimeout(options *app.Options) { options.Timeouts.Request = shortTimeout }

@@ -6,6 +6,7 @@ import (
 	"io"
 	"mime/multipart"
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -36,6 +37,9 @@ func (c *Client) WithHeader(name, value string) *Client {
 func (c *Client) WithToken(token string) *Client {
 	return c.WithHeader("Authorization", "Bearer "+token)
 }
+
+// Token returns the bearer token that c sends.
+func (c *Client) Token() string { return strings.TrimPrefix(c.Header.Get("Authorization"), "Bearer ") }
 
 // Get sends a GET request.
 func (c *Client) Get(path string) *Response {
