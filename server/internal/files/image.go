@@ -18,8 +18,11 @@ import (
 const (
 	maxImageMebibytes  = 20
 	maxImageMegapixels = 50
-	maxStoredSide      = 2048
-	jpegQuality        = 85
+	// maxImageSide is JPEG's own limit. Resizing needs memory in proportion to the longer side:
+	// gigabytes for an image of 50 million by 1 pixels.
+	maxImageSide  = 65_535
+	maxStoredSide = 2048
+	jpegQuality   = 85
 )
 
 var errDamagedImage = apperror.New(http.StatusBadRequest, "damaged_file", "the image cannot be decoded")
@@ -74,9 +77,10 @@ func (f imageFormat) checkSize(data []byte) error {
 	if err != nil || config.Width == 0 || config.Height == 0 {
 		return errDamagedImage
 	}
-	if config.Width*config.Height > maxImageMegapixels*1_000_000 {
+	if config.Width*config.Height > maxImageMegapixels*1_000_000 || max(config.Width, config.Height) > maxImageSide {
 		return apperror.New(http.StatusRequestEntityTooLarge, "image_too_large",
-			"the image is %d by %d pixels, which exceeds %d megapixels", config.Width, config.Height, maxImageMegapixels)
+			"the image is %d by %d pixels; the limits are %d megapixels and %d pixels a side",
+			config.Width, config.Height, maxImageMegapixels, maxImageSide)
 	}
 	return nil
 }

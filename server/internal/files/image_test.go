@@ -119,6 +119,7 @@ func TestARefusedUploadNamesTheCauseAndLeavesNoFile(t *testing.T) {
 		"GIF":           {animation.Bytes(), "unsupported_file_type", "image/gif"},
 		"truncated":     {encodePNG(t, 64, 64)[:60], "damaged_file", "decoded"},
 		"51 megapixels": {forgePNGSize(t, 10_000, 5_100), "image_too_large", "50 megapixels"},
+		"one long row":  {forgePNGSize(t, 65_536, 1), "image_too_large", "65535 pixels a side"},
 		"over 20 MiB":   {append(encodePNG(t, 1, 1), make([]byte, 20<<20)...), "file_too_large", "20 MiB"},
 	} {
 		store := &Store{directory: t.TempDir()}
