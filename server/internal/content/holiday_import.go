@@ -58,7 +58,7 @@ func (w *writer) importHoliday(imported Holiday, result *HolidayImportResult) er
 	return err
 }
 
-// mergeHolidayNames never replaces a real name. An En that equals Zh is a stand-in for a missing one.
+// mergeHolidayNames never replaces a real name. An En that equals Zh is a placeholder for a missing one.
 func mergeHolidayNames(existing, imported localized.Text) localized.Text {
 	if existing.En == existing.Zh && imported.En != imported.Zh {
 		existing.En = imported.En

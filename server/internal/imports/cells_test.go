@@ -35,13 +35,13 @@ func TestParseTimeRejectsOtherText(t *testing.T) {
 func TestParseDayTypesReadsUsualLabels(t *testing.T) {
 	for expected, labels := range map[daySet][]string{
 		weekdays: {
-			"Weekday", "WEEKDAYS", "Mon-Fri", "Mon – Fri", "Mon. to Fri.", "M-F", "Monday through Friday", "Working days",
+			"Weekday", "WEEKDAYS", "Mon-Fri", "Mon – Fri", "Mon. to Fri.", "M-F", "Monday through Friday", "Working days", "Weekday(s)", "Wkdy",
 			"Mondays to Fridays except public holidays", "Mon-Fri (excl. PH)", "Mon-Fri (holidays excepted)", "From Monday to Friday",
-			"平日", "星期一至五", "星期一至星期五", "週一至週五", "周一到周五", "一至五", "星期一至五 (公眾假期除外)", "星期一至五（公众假期除外）", "星期一至五(不包括公眾假期)",
+			"平日", "工作天", "星期一至五", "星期一至星期五", "週一至週五", "周一到周五", "一至五", "星期一至五 (公眾假期除外)", "星期一至五（公众假期除外）", "星期一至五(不包括公眾假期)",
 		},
 		saturday: {"Sat", "Sat.", "Saturdays", "Saturday only", "星期六", "週六", "禮拜六", "六"},
 		sunday: {
-			"Sun", "Sunday/Holiday", "sunday_holiday", "Sun & PH", "Sun/P.H.", "Sundays and Public Holidays", "Sun & Hols", "Holidays",
+			"Sun", "Sunday/Holiday", "sunday_holiday", "Sun & PH", "Sun/P.H.", "Sundays and Public Holidays", "Sun & Hols", "Sun & Bank Holiday(s)", "Holidays",
 			"星期日及公眾假期", "星期天", "周日及节假日", "紅日", "日及假期",
 		},
 		weekdays | saturday:          {"Mon-Sat", "Mondays to Saturdays", "星期一至六", "Daily except Sundays and public holidays", "每日(星期日及公眾假期除外)"},

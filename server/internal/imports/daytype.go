@@ -42,22 +42,22 @@ var dayWords = indexWords(map[daySet]string{
 	saturday:          "saturday sat sa 六",
 	sunday:            "sunday sun su 日 天",
 	holiday:           "holiday hol ph gh 假期 假日 公假 紅日 红日",
-	weekdays:          "weekday wkday wd workday working mf 平日 工作日",
-	saturday | sunday: "weekend 末",
+	weekdays:          "weekday wkday wkdy wd workday working business mf 平日 工作日 工作天",
+	saturday | sunday: "weekend wkend wknd 末",
 	everyDay:          "daily everyday 每日 每天",
 })
 
 var (
 	// dayTokenPattern splits a label into English words, Chinese words, dashes and digits.
-	dayTokenPattern = regexp.MustCompile(`[a-z]+|假期|假日|公假|[紅红平每]日|工作日|每天|不包括|[\p{Han}\d~-]`)
+	dayTokenPattern = regexp.MustCompile(`[a-z]+|假期|假日|公假|[紅红平每]日|工作[日天]|每天|不包括|[\p{Han}\d~-]`)
 	// fillerPattern matches the words of a label that name no day.
-	fillerPattern = regexp.MustCompile(`\b(?:and|or|on|only|from|public|pub|general|statutory|days?|services?|timetable|schedule|departures?|times?)\b|` +
+	fillerPattern = regexp.MustCompile(`\b(?:and|or|on|only|from|public|pub|general|statutory|bank|days?|services?|timetable|schedule|departures?|times?)\b|` +
 		`星期|[週周逢及和與与或的]|[禮礼]拜|公[眾众衆共]|法定|[節节]|班次|服[務务]|[時时][間间]表?|[開开]出|['’]s\b`)
 	// "(公眾假期除外)" and "(holidays excepted)" put the exception before its keyword.
 	trailingExceptionPattern = regexp.MustCompile(`(?:[(,;]([^(,;]*?)|(假期|假日))(?:除外|excepted|excluded)`)
 	exceptionPattern         = regexp.MustCompile(`\b(?:except|excluding|excl|exc|ex|non)\b-?|不包括|除`)
 
-	labelReplacer = strings.NewReplacer("every day", "daily", "p.h", "ph", "_", " ")
+	labelReplacer = strings.NewReplacer("every day", "daily", "p.h", "ph", "(s)", "", "_", " ")
 )
 
 func indexWords(wordsBySet map[daySet]string) map[string]daySet {

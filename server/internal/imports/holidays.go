@@ -17,10 +17,7 @@ import (
 // maxHolidayDays is the longest event that is read as a run of holidays.
 const maxHolidayDays = 7
 
-var (
-	calendarPattern    = regexp.MustCompile(`(?i)^\s*BEGIN:VCALENDAR`)
-	englishWordPattern = regexp.MustCompile(`[A-Za-z]{3}`)
-)
+var calendarPattern = regexp.MustCompile(`(?i)^\s*BEGIN:VCALENDAR`)
 
 // Holiday has a name in each language that the file gives. The other is blank.
 type Holiday struct {
@@ -93,15 +90,6 @@ func (l *holidayList) addDays(rowNumber int, first, last time.Time, names []stri
 			l.names[date] = fillBlankLanguages(l.names[date], name)
 		}
 	}
-}
-
-// splitName returns text under its language, or under both if it is written in both.
-func splitName(text string) localized.Text {
-	name := localized.Split(text)
-	if name.Zh != "" && !englishWordPattern.MatchString(name.En) {
-		return localized.Text{Zh: text}
-	}
-	return name
 }
 
 func fillBlankLanguages(name, other localized.Text) localized.Text {

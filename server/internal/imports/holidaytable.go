@@ -13,8 +13,8 @@ var (
 		`名[稱称]|假[期日]|[節节]日|[中英]文`)
 	yearPattern   = regexp.MustCompile(`^\d{4}年?$`)
 	letterPattern = regexp.MustCompile(`\pL`)
-	// datePattern finds what was meant as a date, valid or not.
-	datePattern = regexp.MustCompile(`^\W*\d+\W{1,3}\w|^\d+[年月]|^\d{5}|^[a-z]{3,9}\W+\d{1,2}\b`)
+	// dateCandidateCandidatePattern matches text that has the form of a date, valid or not.
+	dateCandidatePattern = regexp.MustCompile(`^\W*\d+\W{1,3}\w|^\d+[年月]|^\d{5}|^[a-z]{3,9}\W+\d{1,2}\b`)
 )
 
 // holidayColumns locates the cells of a table. endDate is -1 if there is no such column.
@@ -60,7 +60,7 @@ func findHolidayColumns(rows []row) (holidayColumns, []row, bool) {
 	}
 	for _, current := range rows {
 		if column := slices.IndexFunc(current.cells, isDate); column >= 0 {
-			start := slices.IndexFunc(rows, func(candidate row) bool { return isMeantAsDate(candidate.getCell(column)) })
+			start := slices.IndexFunc(rows, func(candidate row) bool { return isDateCandidate(candidate.getCell(column)) })
 			return holidayColumns{date: column, endDate: -1}, rows[start:], true
 		}
 	}
@@ -72,15 +72,15 @@ func isHolidayHeader(candidate row) bool {
 		!slices.ContainsFunc(candidate.cells, isDate)
 }
 
-func isMeantAsDate(cell string) bool {
+func isDateCandidate(cell string) bool {
 	text := foldText(cell)
-	return isDate(cell) || (datePattern.MatchString(text) && !yearPattern.MatchString(text))
+	return isDate(cell) || (dateCandidatePattern.MatchString(text) && !yearPattern.MatchString(text))
 }
 
 func (l *holidayList) addRow(current row, columns holidayColumns) {
 	dateCell := current.getCell(columns.date)
 	names := columns.listNames(current)
-	isCaption := len(current.listFilledCells()) == 1 && !isMeantAsDate(dateCell) && (dateCell != "" || len(names) == 0)
+	isCaption := len(current.listFilledCells()) == 1 && !isDateCandidate(dateCell) && (dateCell != "" || len(names) == 0)
 	if isCaption || isHolidayHeader(current) {
 		return
 	}

@@ -22,7 +22,9 @@ var (
 	// A note has words in it and says nothing about departures.
 	wordPattern          = regexp.MustCompile(`[a-z]{3}|\p{Han}{2}`)
 	clockTextPattern     = regexp.MustCompile(`\d:\d\d`)
-	departureHintPattern = regexp.MustCompile(`\d[:時时點点]\d|\d\.\d\d\b|^\d{3}|\d ?[ap]\.?m\b|\b(?:every|mins?|minutes|noon|midnight)\b|每|分[鐘钟]|午`)
+	departureHintPattern = regexp.MustCompile(`\d:\d|[\d一兩二三四五六七八九十][时時點点]|\d\.\d\d\b|^\d{3}|\d ?[ap]\.?m\b|\b(?:noon|midnight)\b|午`)
+	headwayPattern       = regexp.MustCompile(`\b(?:every|hourly|headway|intervals?|frequency)\b|每|一班|^[\d -]+(?:min|分)`)
+	revisionPattern      = regexp.MustCompile(`\b(?:updated|revised|printed|effective)\b|更新|修[訂订]|生效`)
 )
 
 // readTimetable chooses the layout of rows by their first header, and reads them.
@@ -70,7 +72,8 @@ func dropFootnotes(rows []row) []row {
 func isNote(candidate row) bool {
 	text := foldText(strings.Join(candidate.cells, " "))
 	isSentence := len(candidate.listFilledCells()) == 1 || !strings.ContainsAny(text, "0123456789")
-	return isSentence && wordPattern.MatchString(text) && !departureHintPattern.MatchString(text) &&
+	hasTime := departureHintPattern.MatchString(text) && !revisionPattern.MatchString(text)
+	return isSentence && wordPattern.MatchString(text) && !hasTime && !headwayPattern.MatchString(text) &&
 		!slices.ContainsFunc(candidate.cells, isDayLabel)
 }
 

@@ -13,7 +13,7 @@ func isListHeader(candidate row) bool {
 // readList reads a table that has a row for each departure.
 func (t *timetable) readList(rows []row) {
 	header, body := rows[0], rows[1:]
-	dayColumn, timeColumns := header.findColumns(dayHeading)[0], header.findColumns(timeHeading)
+	labelColumn, timeColumns := header.findColumns(dayHeading)[0], header.findColumns(timeHeading)
 	if len(timeColumns) > 1 {
 		t.faults.add(header.number, CodeMultipleDirections, header.cells[timeColumns[0]]+" / "+header.cells[timeColumns[1]])
 	}
@@ -25,7 +25,7 @@ func (t *timetable) readList(rows []row) {
 			continue
 		}
 		// A blank day cell repeats the one above, as a merged cell does.
-		if cell := current.getCell(dayColumn); cell != "" {
+		if cell := current.getCell(labelColumn); cell != "" {
 			label = cell
 		}
 		t.addLabelledCells(current.number, label, listTimeCells(header, current, timeColumns[0]))

@@ -40,7 +40,7 @@ func readDelimitedText(data []byte) (sheet, error) {
 	// A spreadsheet does not quote a copied cell that has a quotation mark inside it.
 	reader.LazyQuotes = true
 	hasUnpairedQuote := strings.Count(text, `"`)%2 == 1
-	hasSwallowedRows := func(cell string) bool {
+	hasUnterminatedQuote := func(cell string) bool {
 		return strings.Contains(cell, "\n") && (hasUnpairedQuote || strings.Contains(cell, `"`))
 	}
 
@@ -54,7 +54,7 @@ func readDelimitedText(data []byte) (sheet, error) {
 			return sheet{}, newError(0, CodeDamagedFile, "")
 		}
 		line, _ := reader.FieldPos(0)
-		if slices.ContainsFunc(cells, hasSwallowedRows) {
+		if slices.ContainsFunc(cells, hasUnterminatedQuote) {
 			return sheet{}, newError(line, CodeDamagedFile, "")
 		}
 		if err := table.addRow(line, cells); err != nil {

@@ -49,6 +49,8 @@ type timeCell struct {
 	rowNumber int
 	days      daySet
 	text      string
+	// minutes is the time after midnight. parseCells sets it.
+	minutes int
 }
 
 // timetable is what a layout reader finds in a sheet, in reading order.
@@ -80,17 +82,12 @@ func (t *timetable) listDepartures() []Departure {
 		t.faults.add(0, CodeTooManyDepartures, strconv.Itoa(maxDepartureCount))
 		return nil
 	}
-	minutes := t.parseCells()
+	t.parseCells()
 	var departures []Departure
 	for _, dayType := range dayTypes {
-		var times []int
-		for index, cell := range t.cells {
-			if cell.days&dayType.days != 0 {
-				times = append(times, minutes[index])
-			}
-		}
-		for _, minute := range sortServiceDay(times) {
-			departures = append(departures, Departure{DayType: dayType.name, Time: formatMinutes(minute)})
+		cells := slices.DeleteFunc(slices.Clone(t.cells), func(cell timeCell) bool { return cell.days&dayType.days == 0 })
+		for _, minutes := range sortServiceDay(cells) {
+			departures = append(departures, Departure{DayType: dayType.name, Time: formatMinutes(minutes)})
 		}
 	}
 	if len(departures) > maxDepartureCount {
@@ -102,36 +99,20 @@ func (t *timetable) listDepartures() []Departure {
 	return departures
 }
 
-// parseCells returns the minutes after midnight of each of the cells of t.
-func (t *timetable) parseCells() []int {
+// parseCells sets the minutes of each of the cells of t.
+func (t *timetable) parseCells() {
 	texts := make([]string, len(t.cells))
 	for index, cell := range t.cells {
 		texts[index] = foldText(cell.text)
 	}
 	bareNumberFormat := chooseBareNumberFormat(texts)
-	minutes := make([]int, len(texts))
 	for index, text := range texts {
 		if barePattern.MatchString(text) {
 			text = fmt.Sprintf(bareNumberFormat, text)
 		}
 		var isValid bool
-		if minutes[index], isValid = parseTime(text); !isValid {
+		if t.cells[index].minutes, isValid = parseTime(text); !isValid {
 			t.faults.add(t.cells[index].rowNumber, CodeInvalidTime, t.cells[index].text)
 		}
 	}
-	return minutes
-}
-
-// sortServiceDay moves a time before 04:00 that follows a later one to the end of the service
-// day, then sorts times and removes duplicates.
-func sortServiceDay(times []int) []int {
-	latest := 0
-	for index, minute := range times {
-		if minute < serviceDayOverlap && minute < latest {
-			times[index] += minutesPerDay
-		}
-		latest = max(latest, minute)
-	}
-	slices.Sort(times)
-	return slices.Compact(times)
 }

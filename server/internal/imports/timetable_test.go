@@ -45,6 +45,8 @@ func TestTimetableLayouts(t *testing.T) {
 		"title that is a day type":       "Weekday timetable\nWeekday,Saturday\n08:00,09:00\n12:00,\n",
 		"title with a quotation mark":    "Route \"A\"\nWeekday\tSaturday\n08:00\t09:00\n12:00\t\n",
 		"footnote":                       "Weekday,Saturday\n08:00*,09:00\n12:00,\n* Subject to traffic, please be early\n",
+		"footnote with minutes":          "Weekday,Saturday\n08:00,09:00\n12:00,\nPlease arrive 5 minutes early\n請於開車前5分鐘到達\n",
+		"footnote with a revision time":  "Weekday,Saturday\n08:00,09:00\n12:00,\nLast updated 11 Jan 2027 10:30\n",
 		"stacked tables":                 "Weekday\n08:00\n12:00\n\nSaturday\n09:00\n",
 		"a row for each day type":        "Weekday,08:00,12:00\nSaturday,09:00\n",
 		"several times in a cell":        "Day\tTimes\nWeekday\t08:00, 12:00\nSaturday\t09:00\n",
@@ -63,6 +65,33 @@ func TestEarlyTimeStartsServiceDayUnlessItFollowsLaterTime(t *testing.T) {
 	actual := summarizeTimetable(t, []byte("Weekday,Saturday\n00:30,23:00\n01:30,03:59\n23:00,04:00\n"))
 
 	assert.Equal(t, "weekday 00:30 01:30 23:00 saturday 04:00 23:00 27:59", actual)
+}
+
+func TestTwelveAMIsNoonOnlyBetweenMorningAndAfternoon(t *testing.T) {
+	for times, expected := range map[string]string{
+		"11:30 a.m.\n12:30 a.m.\n1:30 p.m.":  "11:30 12:30 13:30",
+		"11:30 am\n12:00 am\n12:30 am\n1 pm": "11:30 12:00 12:30 13:00",
+		"上午11:30\n上午12:30\n下午1:30":           "11:30 12:30 13:30",
+		"11:30 p.m.\n12:30 a.m.":             "23:30 24:30",
+		"11:30 a.m.\n12:30 a.m.":             "11:30 24:30",
+		"12:30 a.m.\n1:30 p.m.":              "00:30 13:30",
+		"11:30\n00:30\n13:30":                "11:30 13:30 24:30",
+	} {
+		assert.Equal(t, "weekday "+expected, summarizeTimetable(t, []byte("Weekday\n"+times)), times)
+	}
+}
+
+func TestMergedHeadingCoversItsColumns(t *testing.T) {
+	for name, text := range map[string]string{
+		"read across": "Weekday,,,Saturday\n07:00,07:30,08:00,09:00\n18:00,23:30,00:30,\n",
+		"read down":   "Weekday,,,Saturday\n07:00,08:00,23:30,09:00\n07:30,18:00,00:30,\n",
+	} {
+		assert.Equal(t, "weekday 07:00 07:30 08:00 18:00 23:30 24:30 saturday 09:00", summarizeTimetable(t, []byte(text)), name)
+	}
+}
+
+func TestSundayAndHolidayColumnsWithEqualTimesAreOneDayType(t *testing.T) {
+	assert.Equal(t, "sunday_holiday 10:00", summarizeTimetable(t, []byte("Sunday,Public holiday\n10:00,10:00\n")))
 }
 
 func TestBareNumberAmongFourDigitTimesIsMinutes(t *testing.T) {
@@ -100,6 +129,9 @@ func TestTimetableFaults(t *testing.T) {
 		"column with no heading":    {"Weekday,\n08:00,09:00\n", fault{2, CodeMissingDayType, "09:00"}},
 		"time above the header":     {"07:30\nWeekday\n08:00\n", fault{1, CodeMissingDayType, "07:30"}},
 		"headway in the last row":   {"Weekday\n08:00\nthen every 15 minutes\n", fault{3, CodeInvalidTime, "then every 15 minutes"}},
+		"headway in Chinese":        {"平日\n08:00\n約15分鐘一班\n", fault{3, CodeInvalidTime, "約15分鐘一班"}},
+		"last time in numerals":     {"平日\n08:00\n八時半\n", fault{3, CodeInvalidTime, "八時半"}},
+		"forgotten heading":         {"Weekday,\n08:00,09:00\n08:30,13:30\n18:15,\n", fault{2, CodeMissingDayType, "09:00"}},
 		"ambiguous bare number":     {"Weekday\n08:00\n15\n", fault{3, CodeInvalidTime, "15"}},
 		"unclosed quotation mark":   {"Day,Time,Remark\nWeekday,08:00,\"first\nWeekday,09:00,\n", fault{2, CodeDamagedFile, ""}},
 		"no header":                 {"08:00\n09:00\n", fault{0, CodeHeaderNotFound, ""}},
