@@ -57,6 +57,7 @@ func listPBFBlocks() [][]byte {
 	relation := encodeMessageField(4,
 		encodeIntegerField(1, 1), encodeMessageField(8, []byte{0}), encodeDeltaField(9, streetCount+1), encodeMessageField(10, []byte{1}))
 	return [][]byte{
-		encodeBlock("OSMHeader", nil), encodeDataBlock(nodes), encodeStreetBlock(streetCount), encodeDataBlock(untaggedWay), encodeDataBlock(relation),
+		encodeBlock("OSMHeader", encodeMessageField(4, []byte("DenseNodes"))),
+		encodeDataBlock(nodes), encodeStreetBlock(streetCount), encodeDataBlock(untaggedWay), encodeDataBlock(relation),
 	}
 }

@@ -53,6 +53,9 @@ func readPBF(ctx context.Context, file *os.File) (*Extract, error) {
 	if err != nil {
 		return nil, err
 	}
+	if lacksDenseNodes(ctx, file) {
+		return nil, errPlainNodes
+	}
 	nodeCapacity := min(info.Size()/pbfBytesPerNode, maxNodeCapacity)
 	result, err := scanObjects(osmpbf.New(ctx, file, runtime.GOMAXPROCS(0)), nodeCapacity)
 	if err != nil {

@@ -76,6 +76,15 @@ func TestReadNamesUnusableFile(t *testing.T) {
 	}
 }
 
+func TestReadNamesFileWithPlainNodes(t *testing.T) {
+	plainNode := encodeMessageField(1, encodeIntegerField(1, 2), encodeIntegerField(8, 0), encodeIntegerField(9, 0))
+	path := writeFile(t, "plain.osm.pbf", slices.Concat(encodeBlock("OSMHeader", nil), encodeDataBlock(plainNode)))
+
+	_, err := extract.Read(t.Context(), path)
+
+	assert.ErrorContains(t, err, path+": the header does not list the feature DenseNodes")
+}
+
 func TestReadNamesMissingFile(t *testing.T) {
 	path := filepath.Join(t.TempDir(), "missing.osm.pbf")
 	_, err := extract.Read(t.Context(), path)
