@@ -69,8 +69,9 @@ func (r *Router) indexArrivals(points []geo.Point) *adjacency[arrival] {
 	return &index
 }
 
-// FindReachable returns, in no particular order, each point whose walk from origin is at most
-// limitMeters long. Its only error is ErrStartTooFar.
+// FindReachable returns, in no particular order, the points whose best walk from origin is at most
+// limitMeters long. It omits a point whose walk costs more than one that exceeds the limit.
+// Its only error is ErrStartTooFar.
 func (i *PointIndex) FindReachable(origin geo.Point, limitMeters float64, stepFree bool) ([]Reach, error) {
 	router := i.walker.SelectRouter(stepFree)
 	position, err := router.snapStandalonePoint(origin, forward)

@@ -48,6 +48,12 @@ func TestStepFreeReachTakesDetour(t *testing.T) {
 	assert.Equal(t, map[string]int{"D": 600}, findReachableMeters(t, layout, 'A', "D", 1000, true))
 }
 
+func TestReachDoesNotTakePrivateShortcutToStayWithinLimit(t *testing.T) {
+	layout := drawShortcut(footway, footway, "access=private")
+	assert.Equal(t, map[string]int{"D": 600}, findReachableMeters(t, layout, 'A', "D", 650, false))
+	assert.Empty(t, findReachableMeters(t, layout, 'A', "D", 450, false))
+}
+
 func TestPointOnUnconnectedPlatformIsReachedFromStreet(t *testing.T) {
 	layout := extracttest.Draw(20, `
 		      P1Q

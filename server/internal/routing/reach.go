@@ -15,7 +15,8 @@ type candidateReach struct {
 	length walkLength
 }
 
-// exploreStreets searches from position until every walk is longer than the collector's limit.
+// exploreStreets searches from position, cheapest walk first, until one exceeds the collector's limit.
+// Going on with the shorter walks only would find shortcuts, such as private paths, that FindWalk avoids.
 func (r *Router) exploreStreets(position snap, collector *reachCollector) {
 	terminals := r.listTerminals(position, forward)
 	offStreet := walkLength{}.extend(float32(position.distanceMeters), profile.WalkSecondsPerMeter)
@@ -35,7 +36,7 @@ func (r *Router) exploreStreets(position snap, collector *reachCollector) {
 		length = length.extend(meters, r.streets.way(label.edge).SecondsPerMeter)
 		length.seconds += label.delaySeconds
 		if length.meters > collector.limitMeters {
-			continue
+			return
 		}
 		lengths[vertex] = length
 		workspace.expand(vertex)

@@ -1,7 +1,6 @@
 package transit
 
 import (
-	"errors"
 	"math"
 	"slices"
 
@@ -60,9 +59,6 @@ func (q *query) findEndWalks(end, otherEnd geo.Point, limitMeters float64) (endW
 
 func (q *query) findFootpaths(end geo.Point, limitMeters float64) ([]footpath, error) {
 	reaches, err := q.footpaths.index.FindReachable(end, limitMeters, q.StepFree)
-	if errors.Is(err, routing.ErrNoStepFreeRoute) {
-		return nil, nil
-	}
 	if err != nil {
 		return nil, err
 	}
