@@ -117,6 +117,13 @@ func TestPlanDropsATransferThatWalkingBeats(t *testing.T) {
 	assert.Empty(t, feed.plan(t, request))
 }
 
+func TestPlanOffersNoRideBetweenIdenticalEnds(t *testing.T) {
+	request := newRequest(t, "2027-01-13 11:00")
+	request.To = request.From
+	feed := newFeed().addStop("Corner", 200, 0).addBus("1", "Home,11:05", "Corner,11:06")
+	assert.Empty(t, feed.plan(t, request))
+}
+
 func TestPlanDoesNotEndANightTripOnTheFirstTrain(t *testing.T) {
 	feed := newFeed().addBus("N1", "Home,03:50", "Midway,04:50").addTrain("train", "Midway,05:30", "Tower,05:40")
 	assert.Empty(t, feed.planAt(t, "03:00"))

@@ -38,12 +38,11 @@ type patternKey struct {
 
 func buildPatterns(feed *gtfs.Feed, stops []stop) []pattern {
 	lines := buildLines(feed.Routes)
-	usesMidnightTemplates := slices.ContainsFunc(feed.Trips, isMidnightTemplate)
 	var patterns []pattern
 	indexByKey := map[patternKey]int{}
 	var calls []call
 	for _, trip := range feed.Trips {
-		if len(trip.StopTimes) < 2 || usesMidnightTemplates && isUnscheduledTemplate(trip) {
+		if len(trip.StopTimes) < 2 {
 			continue
 		}
 		calls = appendCalls(calls[:0], trip.StopTimes)
@@ -66,21 +65,6 @@ func buildPatterns(feed *gtfs.Feed, stops []stop) []pattern {
 		slices.SortFunc(pattern.windows, func(a, b window) int { return cmp.Compare(a.first, b.first) })
 	}
 	return patterns
-}
-
-// isMidnightTemplate reports whether the stop times of trip count from 00:00:00 only as offsets for its frequencies.
-func isMidnightTemplate(trip gtfs.Trip) bool {
-	return startsAtMidnight(trip) && len(trip.Frequencies) > 0 && trip.Frequencies[0].Start > 0
-}
-
-// isUnscheduledTemplate reports whether trip, in a feed of midnight templates, has no frequencies.
-// Such a trip is an event line with no timetable, not a departure at midnight.
-func isUnscheduledTemplate(trip gtfs.Trip) bool {
-	return startsAtMidnight(trip) && len(trip.Frequencies) == 0
-}
-
-func startsAtMidnight(trip gtfs.Trip) bool {
-	return len(trip.StopTimes) > 0 && trip.StopTimes[0].Departure == 0
 }
 
 func appendCalls(calls []call, stopTimes []gtfs.StopTime) []call {

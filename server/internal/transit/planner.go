@@ -79,6 +79,9 @@ func (p *Planner) Plan(request Request) ([]Itinerary, error) {
 	if p.footpaths == nil {
 		return nil, ErrNoStreetData
 	}
+	if request.From == request.To {
+		return nil, ErrNoService // Otherwise every line with two stops near that point would be a direct line.
+	}
 	query := p.newQuery(request)
 	options, err := query.findOptions(usualWalkMeters)
 	if err == nil && (len(options) == 0 || query.isSlow(options[0])) {

@@ -50,7 +50,7 @@ func generateFeed(random *rand.Rand) *testFeed {
 
 func generateCalls(random *rand.Rand) []string {
 	calls := make([]string, 2+random.IntN(7))
-	minutes := 1 + random.IntN(minutesPerDay+240)
+	minutes := random.IntN(minutesPerDay + 240)
 	for index := range calls {
 		clock := formatMinutes(minutes)
 		if index > 0 && index < len(calls)-1 && random.IntN(3) == 0 {

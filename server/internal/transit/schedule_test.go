@@ -77,13 +77,8 @@ func TestPlanHonoursPickupAndDropOffTypes(t *testing.T) {
 	assert.Equal(t, []string{"on request 11:10"}, summarize(feed.planAt(t, "11:00")))
 }
 
-func TestPlanRunsATripFromMidnightInAFeedWithoutTemplates(t *testing.T) {
-	feed := newFeed().addBus("N1", "Home,00:00", "Tower,00:20")
-	assert.Equal(t, []string{"N1 00:00"}, summarize(feed.planAt(t, "23:50")))
-}
-
-func TestPlanIgnoresATemplateWithoutFrequencies(t *testing.T) {
-	feed := newFeed().addBus("event", "Home,00:00", "Tower,00:20").
+func TestPlanRunsAFixedTripAtMidnightBesideHeadwayTripsThatCountFromMidnight(t *testing.T) {
+	feed := newFeed().addBus("N1", "Home,00:00", "Tower,00:20").
 		addBus("1", "Home,00:00", "Tower,00:20").addRow("frequencies", "1", "06:00:00", "22:00:00", 600)
-	assert.Empty(t, feed.planAt(t, "23:50"))
+	assert.Equal(t, []string{"N1 00:00"}, summarize(feed.planAt(t, "23:50")))
 }

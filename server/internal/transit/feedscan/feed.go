@@ -82,8 +82,7 @@ func Read(archive *zip.Reader) (*Feed, error) {
 func newTrip(route, fields row, calls []call, starts []int) trip {
 	slices.SortFunc(calls, func(a, b call) int { return cmp.Compare(a.sequence, b.sequence) })
 	fillBlankTimes(calls)
-	// The planner may take a trip from 00:00:00 with no frequencies for a template: see docs/transit.md.
-	if starts == nil && len(calls) > 0 && calls[0].departure > 0 {
+	if starts == nil && len(calls) > 0 {
 		starts = []int{calls[0].departure}
 	}
 	return trip{route: route, fields: fields, calls: calls, starts: starts}
