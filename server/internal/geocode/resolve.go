@@ -8,9 +8,11 @@ import (
 )
 
 const (
-	// A rival scores within rivalScoreMargin of the best match and lies over minRivalGapMeters from it.
-	rivalScoreMargin  = aliasPenalty + notabilityBonus + 1
-	minRivalGapMeters = 500
+	// Two matches are ambiguous if they score within ambiguousScoreMargin and lie over minDistinctMeters apart.
+	ambiguousScoreMargin = aliasPenalty + notabilityBonus + 1
+	minDistinctMeters    = 500
+	// minGenericNameCount is how many other names must contain the name of a building to make it generic.
+	minGenericNameCount = 5
 	// minResolvedTypoLength is the length of the shortest query whose typing error is trusted.
 	minResolvedTypoLength = 7
 )
@@ -24,12 +26,13 @@ func (i *Index) Resolve(query string) (Place, bool) {
 		return Place{}, false
 	}
 	best := result.matches[0]
-	isDoubtful := best.isPartial ||
+	isUncertain := best.isPartial ||
 		best.record.category == categoryBoundary ||
 		(best.hasTypo && !i.isEvidentTypo(result.words)) ||
 		isObscureWord(best, result.words) ||
-		slices.ContainsFunc(result.matches[1:], best.hasRival)
-	if isDoubtful {
+		isGenericName(best, result.matches[1:]) ||
+		slices.ContainsFunc(result.matches[1:], best.isAmbiguousWith)
+	if isUncertain {
 		return Place{}, false
 	}
 	return i.describeMatch(best), true
@@ -39,7 +42,22 @@ func (i *Index) Resolve(query string) (Place, bool) {
 // "London" or "Home", and it is rarely what the user means.
 func isObscureWord(best match, words []string) bool {
 	isOneWord := len(words) == 1 || measureKey(joinKey(words)) < minTypoKeyLength
-	return isOneWord && best.record.importance < categoryBuilding.importance+notabilityBonus
+	return isOneWord && best.isMinor()
+}
+
+// isGenericName reports whether best is a minor place whose name is part of the names of places
+// elsewhere. It is then one branch of a chain, or a description such as "Car Park".
+func isGenericName(best match, others ranking) bool {
+	if !best.isMinor() || best.houseNumber != "" {
+		return false
+	}
+	nameCount := 0
+	for _, other := range others {
+		if other.isPartial && !other.hasTypo && best.isDistinctFrom(other) {
+			nameCount++
+		}
+	}
+	return nameCount >= minGenericNameCount || (nameCount > 0 && best.record.category == categoryOther)
 }
 
 // isEvidentTypo reports whether words has one that no name contains. Otherwise they may name a
@@ -51,7 +69,14 @@ func (i *Index) isEvidentTypo(words []string) bool {
 	})
 }
 
-func (m match) hasRival(other match) bool {
-	gapMeters := geo.DistanceMeters(m.centre, other.centre) - max(m.radiusMeters, other.radiusMeters)
-	return m.score-other.score < rivalScoreMargin && gapMeters > minRivalGapMeters && !other.isPartial
+func (m match) isMinor() bool {
+	return m.record.importance < categoryBuilding.importance+notabilityBonus
+}
+
+func (m match) isAmbiguousWith(other match) bool {
+	return m.score-other.score < ambiguousScoreMargin && !other.isPartial && m.isDistinctFrom(other)
+}
+
+func (m match) isDistinctFrom(other match) bool {
+	return geo.DistanceMeters(m.centre, other.centre)-max(m.radiusMeters, other.radiusMeters) > minDistinctMeters
 }

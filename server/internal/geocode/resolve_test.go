@@ -1,6 +1,7 @@
 package geocode
 
 import (
+	"fmt"
 	"strings"
 	"testing"
 
@@ -111,6 +112,28 @@ func TestResolveRefusesAdministrativeDistrict(t *testing.T) {
 	builder.addRelation([]osm.WayID{builder.addOutline(0, 9000)}, "admin_level=6", "name=Islands District")
 
 	_, found := builder.buildIndex().Resolve("Islands District")
+
+	assert.False(t, found)
+}
+
+func TestResolveRefusesOneBranchOfAChain(t *testing.T) {
+	var builder extractBuilder
+	builder.addNode(0, "office=educational_institution", "name=Harbour Language School")
+	builder.addNode(shaTinMeters, "amenity=college", "name=Harbour Language School - Sha Tin")
+
+	_, found := builder.buildIndex().Resolve("Harbour Language School")
+
+	assert.False(t, found)
+}
+
+func TestResolveRefusesBuildingWithGenericName(t *testing.T) {
+	var builder extractBuilder
+	builder.addNode(0, "building=parking", "name=Car Park")
+	for index := range minGenericNameCount {
+		builder.addNode(float64(1000*(index+1)), "building=parking", fmt.Sprintf("name=Pier %d Car Park", index+1))
+	}
+
+	_, found := builder.buildIndex().Resolve("car park")
 
 	assert.False(t, found)
 }
