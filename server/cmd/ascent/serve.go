@@ -6,15 +6,23 @@ import (
 	"log/slog"
 	"net"
 	"os"
+	"runtime/debug"
 
 	"ascent/internal/app"
 	"ascent/internal/config"
 )
 
+// streetDataGCPercent replaces Go's default of 100, which would double a heap that is nearly all
+// immutable street data.
+const streetDataGCPercent = 50
+
 func serve(ctx context.Context) error {
 	settings, err := config.Load(os.Environ())
 	if err != nil {
 		return err
+	}
+	if settings.OSMFile != "" && os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(streetDataGCPercent)
 	}
 	listener, err := net.Listen("tcp", settings.ListenAddress)
 	if err != nil {

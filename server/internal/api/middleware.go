@@ -23,8 +23,8 @@ const (
 	preflightCacheTime = 2 * time.Hour
 )
 
-// quietRoutes are polled by every phone, so only their failures are logged.
-var quietRoutes = []string{"/content/:type", "/files/:name", "/health", "/live"}
+// unloggedRoutes take nearly all of the traffic, so only their failures are logged.
+var unloggedRoutes = []string{"/content/:type", "/files/:name", "/geocode", "/health", "/live", "/navigate"}
 
 var errOriginForbidden = apperror.New(http.StatusForbidden, "forbidden", "the origin is not in ALLOWED_ORIGINS")
 
@@ -34,7 +34,7 @@ func (h *handlers) logRequest(c *gin.Context) {
 	start := time.Now()
 	c.Next()
 	status := c.Writer.Status()
-	if status < http.StatusBadRequest && slices.Contains(quietRoutes, c.FullPath()) {
+	if status < http.StatusBadRequest && slices.Contains(unloggedRoutes, c.FullPath()) {
 		return
 	}
 	attributes := []slog.Attr{

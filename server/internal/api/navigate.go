@@ -1,11 +1,11 @@
 package api
 
 import (
-	"encoding/json"
 	"net/http"
 	"strings"
 	"time"
 
+	"github.com/bytedance/sonic"
 	"github.com/gin-gonic/gin"
 
 	"ascent/internal/apperror"
@@ -56,9 +56,9 @@ func (h *handlers) navigate(c *gin.Context) error {
 }
 
 // writeUnchunkedJSON sends body with a Content-Length. c.JSON sends a body of this size in chunks,
-// which takes one more write to the socket.
+// which takes one more write to the socket. Sonic gives the output of encoding/json in less time.
 func writeUnchunkedJSON(c *gin.Context, body any) error {
-	data, err := json.Marshal(body)
+	data, err := sonic.ConfigStd.Marshal(body)
 	if err == nil {
 		c.Data(http.StatusOK, "application/json; charset=utf-8", data)
 	}
