@@ -43,6 +43,17 @@ func TestSavingAHolidayImportTwiceAddsNothing(t *testing.T) {
 	assert.Equal(t, apitest.Object{"createdCount": 0.0, "updatedCount": 0.0, "unchangedCount": 1.0}, saveHolidays(admin, holiday).RequireOK())
 }
 
+func TestADateRepeatedInOneImportIsOneHoliday(t *testing.T) {
+	server, admin := apitest.StartWithAdmin(t)
+	holiday := apitest.Fixture("holidays")
+
+	saveHolidays(admin, holiday.With("name", apitest.Text("National Day", "")), holiday.With("name", apitest.Text("", "國慶日"))).RequireOK()
+
+	holidays := server.Public.List("/content/holidays")
+	require.Len(t, holidays, 1)
+	assert.Equal(t, apitest.Text("National Day", "國慶日"), holidays[0].Object("name"))
+}
+
 func TestAnInvalidHolidayCancelsTheWholeImport(t *testing.T) {
 	_, admin := apitest.StartWithAdmin(t)
 	holiday := apitest.Fixture("holidays")

@@ -22,12 +22,16 @@ type HolidayImportResult struct {
 // in one transaction. A holiday may have a name in either language alone.
 func (s *Store) ImportHolidays(ctx context.Context, editorEmail string, holidays []Holiday) (HolidayImportResult, error) {
 	return write(ctx, s, editorEmail, func(w *writer) (result HolidayImportResult, err error) {
+		holidaysByDate, err := w.indexHolidays()
+		if err != nil {
+			return result, err
+		}
 		for index, holiday := range holidays {
 			holiday.Name.En = cmp.Or(strings.TrimSpace(holiday.Name.En), holiday.Name.Zh)
 			if err := validateFields(&holiday); err != nil {
 				return result, prefixField(fmt.Sprintf("holidays.%d.", index), err)
 			}
-			if err := w.importHoliday(holiday, &result); err != nil {
+			if err := w.importHoliday(holiday, holidaysByDate, &result); err != nil {
 				return result, err
 			}
 		}
@@ -35,18 +39,26 @@ func (s *Store) ImportHolidays(ctx context.Context, editorEmail string, holidays
 	})
 }
 
-func (w *writer) importHoliday(imported Holiday, result *HolidayImportResult) error {
-	var matches []Holiday
-	if err := w.tx.Where("date = ?", imported.Date).Find(&matches).Error; err != nil {
-		return err
+func (w *writer) indexHolidays() (map[Date]*Holiday, error) {
+	var holidays []*Holiday
+	err := w.tx.Find(&holidays).Error
+	holidaysByDate := make(map[Date]*Holiday, len(holidays))
+	for _, holiday := range holidays {
+		holidaysByDate[holiday.Date] = holiday
 	}
-	if len(matches) == 0 {
+	return holidaysByDate, err
+}
+
+// importHoliday keeps holidaysByDate current, because an import may repeat a date.
+func (w *writer) importHoliday(imported Holiday, holidaysByDate map[Date]*Holiday, result *HolidayImportResult) error {
+	existing, exists := holidaysByDate[imported.Date]
+	if !exists {
 		result.CreatedCount++
+		holidaysByDate[imported.Date] = &imported
 		imported.Metadata = Metadata{Published: true}
 		_, err := w.insert(actionCreate, TypeHolidays, &imported)
 		return err
 	}
-	existing := &matches[0]
 	name := mergeHolidayNames(existing.Name, imported.Name)
 	if name == existing.Name {
 		result.UnchangedCount++
