@@ -1,6 +1,7 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { useLocale } from '../hooks/useLocale';
 import { sizes, spacing } from '../styles/metrics';
 import AppText from './AppText';
@@ -12,6 +13,7 @@ const LONG_TITLE_LENGTH = 18;
 export default function ScreenHeader({ title, actions }) {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const isInStack = useNavigationState((state) => state.type === 'stack');
   return (
     <View style={styles.header}>
@@ -19,7 +21,7 @@ export default function ScreenHeader({ title, actions }) {
         <IconButton icon="arrow-back" label={t('common.goBack')} onPress={() => navigation.goBack()} />
       )}
       <AppText
-        variant={title.length > LONG_TITLE_LENGTH ? 'headline' : 'title'}
+        variant={isTextLarge || title.length > LONG_TITLE_LENGTH ? 'headline' : 'title'}
         role="heading"
         maxFontSizeMultiplier={1.3}
         style={styles.title}
@@ -40,5 +42,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.gap,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });
