@@ -28,11 +28,19 @@ type Options struct {
 	Now          func() time.Time
 	PasswordCost int
 	Timeouts     Timeouts
+	JobSchedule  string
 }
 
 // NewOptions returns the Options of a deployed server.
 func NewOptions(settings config.Config, logger *slog.Logger) Options {
-	return Options{Config: settings, Logger: logger, Now: time.Now, PasswordCost: auth.DefaultPasswordCost, Timeouts: defaultTimeouts}
+	return Options{
+		Config:       settings,
+		Logger:       logger,
+		Now:          time.Now,
+		PasswordCost: auth.DefaultPasswordCost,
+		Timeouts:     defaultTimeouts,
+		JobSchedule:  jobs.PollSchedule,
+	}
 }
 
 // App is one replica of the server.
@@ -90,7 +98,7 @@ func (a *App) assemble(ctx context.Context) (err error) {
 	a.Accounts = auth.NewService(a.db, auth.Options{
 		Secret: []byte(settings.JWTSecret), PasswordCost: a.options.PasswordCost, Mail: a.mail, Now: now, Logger: logger,
 	})
-	a.Scheduler = &jobs.Scheduler{DB: a.db, Jobs: a.listJobs(), Now: now, Logger: logger}
+	a.Scheduler = &jobs.Scheduler{DB: a.db, Jobs: a.listJobs(), Schedule: a.options.JobSchedule, Now: now, Logger: logger}
 	a.Router, err = api.NewRouter(api.Dependencies{
 		Config:             settings,
 		Accounts:           a.Accounts,

@@ -14,9 +14,9 @@ import (
 	"ascent/internal/hongkong"
 )
 
-// pollSchedule is every hour of the working day. A job whose run failed, or fell in an outage,
+// PollSchedule is every hour of the working day. A job whose run failed, or fell in an outage,
 // is therefore retried within its period.
-const pollSchedule = "0 9-18 * * *"
+const PollSchedule = "0 9-18 * * *"
 
 // claimStatement affects no row if the period is done. While another replica is running the job,
 // it waits for that replica's commit or rollback.
@@ -43,17 +43,19 @@ func FormatWeek(now time.Time) string {
 
 // Scheduler runs Jobs.
 type Scheduler struct {
-	DB     *database.Database
-	Jobs   []Job
-	Now    func() time.Time
-	Logger *slog.Logger
+	DB   *database.Database
+	Jobs []Job
+	// Schedule is the cron expression, in Hong Kong time, of the polls.
+	Schedule string
+	Now      func() time.Time
+	Logger   *slog.Logger
 }
 
 // Run polls for due jobs until ctx is cancelled.
 func (s *Scheduler) Run(ctx context.Context) error {
 	logger := cron.PrintfLogger(slog.NewLogLogger(s.Logger.Handler(), slog.LevelError))
 	runner := cron.New(cron.WithLocation(hongkong.Location), cron.WithChain(cron.SkipIfStillRunning(logger), cron.Recover(logger)))
-	if _, err := runner.AddFunc(pollSchedule, func() { s.RunDueJobs(ctx) }); err != nil {
+	if _, err := runner.AddFunc(s.Schedule, func() { s.RunDueJobs(ctx) }); err != nil {
 		return err
 	}
 	runner.Start()

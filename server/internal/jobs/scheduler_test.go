@@ -59,3 +59,21 @@ func TestAFailedJobIsRetriedAtTheNextPoll(t *testing.T) {
 	scheduler.RunDueJobs(t.Context())
 	assert.EqualValues(t, 2, runCount.Load())
 }
+
+func TestPollingContinuesAfterAJobPanics(t *testing.T) {
+	scheduler, runCount := newScheduler(t, nil)
+	ctx, cancel := context.WithTimeout(t.Context(), time.Minute)
+	defer cancel()
+	scheduler.Schedule = "@every 1s"
+	scheduler.Jobs[0].Run = func(context.Context) error {
+		if runCount.Add(1) == 1 {
+			panic("the first run fails")
+		}
+		cancel()
+		return nil
+	}
+
+	require.NoError(t, scheduler.Run(ctx))
+
+	assert.EqualValues(t, 2, runCount.Load())
+}

@@ -29,6 +29,9 @@ const (
 	JWTSecret  = "a signing key that only tests use"
 )
 
+// disabledSchedule is 30 February. A poll on the hour would send mail that a test does not expect.
+const disabledSchedule = "0 0 30 2 *"
+
 // Server is a running replica.
 type Server struct {
 	*app.App
@@ -54,6 +57,7 @@ func Start(t *testing.T, changes ...Option) *Server {
 	options := app.NewOptions(settings, slog.New(slog.NewJSONHandler(&server.logs, nil)))
 	options.PasswordCost = bcrypt.MinCost
 	options.Now = server.Now
+	options.JobSchedule = disabledSchedule
 	for _, change := range changes {
 		change(&options)
 	}
