@@ -15,9 +15,7 @@ func getGuestPage(server *apitest.Server, path string, expectedStatus int) strin
 }
 
 func TestGuestPageGivesTheWayToALevelInBothLanguages(t *testing.T) {
-	t.Parallel()
-	server := apitest.Start(t)
-	editor := server.SignInAdmin()
+	server, editor := apitest.StartWithAdmin(t)
 	editor.CreatePublished("building", apitest.Fixture("building"))
 	editor.CreatePublished("transport-points", apitest.Fixture("transport-points"))
 	route := editor.CreatePublished("routes", apitest.Fixture("routes"))
@@ -34,9 +32,7 @@ func TestGuestPageGivesTheWayToALevelInBothLanguages(t *testing.T) {
 }
 
 func TestGuestPageExistsOnlyWhileItsRecordIsPublished(t *testing.T) {
-	t.Parallel()
-	server := apitest.Start(t)
-	editor := server.SignInAdmin()
+	server, editor := apitest.StartWithAdmin(t)
 	for _, recordType := range []string{"destinations", "restaurants", "routes"} {
 		record := editor.Create(recordType, apitest.Fixture(recordType))
 		path := recordType + "/" + record.ID()
@@ -51,9 +47,7 @@ func TestGuestPageExistsOnlyWhileItsRecordIsPublished(t *testing.T) {
 }
 
 func TestGuestPageOmitsDraftsThatPublishedContentRefersTo(t *testing.T) {
-	t.Parallel()
-	server := apitest.Start(t)
-	editor := server.SignInAdmin()
+	server, editor := apitest.StartWithAdmin(t)
 	draftText := apitest.Text("Draft", "草稿")
 	draftRoute := editor.Create("routes", apitest.Fixture("routes").With("title", draftText).With("steps", []apitest.Object{{"text": draftText}}))
 	route := editor.CreatePublished("routes", apitest.Fixture("routes").With("stepFreeRouteId", draftRoute.ID()))

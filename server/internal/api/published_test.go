@@ -5,6 +5,7 @@ import (
 	"compress/gzip"
 	"io"
 	"net/http"
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -87,17 +88,40 @@ func TestAnIssueIsPublicOnlyWhileItsPeriodicalIs(t *testing.T) {
 
 func TestListsFollowTheOrderOfTheirType(t *testing.T) {
 	server, admin := apitest.StartWithAdmin(t)
-	issue := admin.NewIssue(admin.CreatePublished("periodicals", apitest.Fixture("periodicals")))
-	restaurant, holiday, route := apitest.Fixture("restaurants"), apitest.Fixture("holidays"), apitest.Fixture("routes")
-	for recordType, ordered := range map[string][2]apitest.Object{
-		"lobby-zones": {apitest.Zone(9, 9), apitest.Zone(10, 39)},
-		"restaurants": {restaurant.With("sortOrder", 1), restaurant.With("sortOrder", 2)},
-		"holidays":    {holiday.With("date", "2027-01-01"), holiday.With("date", "2027-12-25")},
-		"issues":      {issue.With("issueDate", "2027-12-01"), issue.With("issueDate", "2027-01-01")},
-		"routes":      {route.With("title", apitest.Text("atrium", "")), route.With("title", apitest.Text("Bridge", ""))},
+	names := []any{apitest.Text("atrium", ""), apitest.Text("Bridge", ""), apitest.Text("court", ""), apitest.Text("Deck", "")}
+	numbers := []any{8, 9, 10, 11}
+	for _, row := range []struct {
+		recordType, field string
+		orderedValues     []any
+	}{
+		{"destinations", "level", numbers},
+		{"building-facts", "levelFrom", numbers},
+		{"restaurants", "sortOrder", numbers},
+		{"periodicals", "sortOrder", numbers},
+		{"routes", "title", names},
+		{"shuttle-lines", "name", names},
+		{"transport-points", "name", names},
+		{"holidays", "date", []any{"2026-12-25", "2027-01-01", "2027-10-01", "2027-12-25"}},
 	} {
-		second := admin.CreatePublished(recordType, ordered[1])
-		first := admin.CreatePublished(recordType, ordered[0])
-		assert.Equal(t, []apitest.Object{first, second}, server.Public.List("/content/"+recordType), recordType)
+		var expected []apitest.Object
+		for _, value := range slices.Backward(row.orderedValues) {
+			expected = slices.Insert(expected, 0, admin.CreatePublished(row.recordType, apitest.Fixture(row.recordType).With(row.field, value)))
+		}
+		assert.Equal(t, expected, server.Public.List("/content/"+row.recordType), row.recordType)
 	}
+}
+
+func TestZonesAreListedByLevel(t *testing.T) {
+	server, admin := apitest.StartWithAdmin(t)
+	high := admin.CreatePublished("lobby-zones", apitest.Zone(10, 39))
+	low := admin.CreatePublished("lobby-zones", apitest.Zone(9, 9))
+	assert.Equal(t, []apitest.Object{low, high}, server.Public.List("/content/lobby-zones"))
+}
+
+func TestIssuesAreListedNewestFirst(t *testing.T) {
+	server, admin := apitest.StartWithAdmin(t)
+	issue := admin.NewIssue(admin.CreatePublished("periodicals", apitest.Fixture("periodicals")))
+	older := admin.CreatePublished("issues", issue.With("issueDate", "2027-01-01"))
+	newer := admin.CreatePublished("issues", issue.With("issueDate", "2027-12-01"))
+	assert.Equal(t, []apitest.Object{newer, older}, server.Public.List("/content/issues"))
 }

@@ -96,6 +96,12 @@ func TestTheAddressIgnoresCaseAndSpaces(t *testing.T) {
 	assert.Equal(t, apitest.AdminEmail, session.Object("editor").String("email"))
 }
 
+func TestEverySpellingOfAnAddressSharesOneCount(t *testing.T) {
+	server, _ := apitest.StartWithAdmin(t)
+	failSignIns(server.Public, 4)
+	server.Public.TrySignIn(" Admin@Example.COM ", wrongPassword).RequireStatus(http.StatusLocked)
+}
+
 func TestAnAddressWithNULIsRefused(t *testing.T) {
 	t.Parallel()
 	apitest.Start(t).Public.TrySignIn("a\x00@example.com", wrongPassword).RequireError(http.StatusBadRequest, "invalid_character", "email")

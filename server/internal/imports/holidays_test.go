@@ -103,7 +103,7 @@ func TestHolidayFaults(t *testing.T) {
 		"event without a start":  {buildCalendar("SUMMARY:New Year"), fault{1, CodeInvalidDate, ""}},
 		"recurring event":        {buildCalendar("DTSTART:20270101", "RRULE:FREQ=YEARLY", "SUMMARY:New Year"), fault{1, CodeRecurringEvent, "New Year"}},
 		"event of eight days":    {buildCalendar("DTSTART:20270101", "DTEND:20270109", "SUMMARY:Leave"), fault{1, CodeEventTooLong, "Leave"}},
-		"only a withdrawn event": {buildCalendar("DTSTART:20270101", "STATUS:"+string(ics.ObjectStatusCancelled), "SUMMARY:New Year"), fault{0, CodeNoHolidays, ""}},
+		"only a cancelled event": {buildCalendar("DTSTART:20270101", "STATUS:"+string(ics.ObjectStatusCancelled), "SUMMARY:New Year"), fault{0, CodeNoHolidays, ""}},
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.Equal(t, []fault{scenario.expected}, listHolidayFaults(t, []byte(scenario.text)))
