@@ -68,6 +68,17 @@ test('the second of two editors keeps what was typed, and can save it on top', a
   });
 });
 
+test('a moved step is stored in its new position', async ({ driver, editor }) => {
+  await driver.openRecord('routes', 'Mid Zone Lobby');
+
+  await driver.press('Move up: Step 3');
+  await driver.press('Save changes');
+  await driver.waitForFormToClose();
+
+  const { steps } = await editor.findByName('routes', 'Mid Zone Lobby');
+  expect(steps[1]).toMatchObject({ order: 2, text: { en: 'Go through gate B' } });
+});
+
 test('overlapping levels are named with the zone that has them', async ({ driver }) => {
   await driver.openRecord('lobby-zones', 'Mid Zone Lobby');
 

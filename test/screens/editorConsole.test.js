@@ -59,7 +59,7 @@ describe('needs attention', () => {
       field: 'steps.0.text.zh',
     });
 
-    await pressControls(/^1 thing needs attention/, /^To lift bank A has no Chinese.*Steps/);
+    await pressControls(/^1 thing needs attention/, 'Routes · Fill it in under “Steps”.');
 
     expect(screen.getByLabelText('Title, English')).toHaveDisplayValue('To lift bank A');
   });

@@ -60,7 +60,8 @@ describe('a route', () => {
     await pressControls(/^Routes/, /^To lift bank A/);
     return {
       ...app,
-      listSteps: () => app.findRecord('routes', 'route-low').steps.map(({ text }) => text.en),
+      listSteps: () =>
+        app.findRecord('routes', 'route-low').steps.map(({ order, text }) => `${order}. ${text.en}`),
     };
   }
 
@@ -71,7 +72,7 @@ describe('a route', () => {
     await typeText('Step 3, English', 'Tap your card');
     await pressControls('Move up: Step 3', 'Save changes');
 
-    expect(listSteps()).toEqual(['Enter by the north doors', 'Tap your card', 'Ride lift bank A']);
+    expect(listSteps()).toEqual(['1. Enter by the north doors', '2. Tap your card', '3. Ride lift bank A']);
   });
 
   test('a removed step comes back with Undo', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createErrorReply, createItemsReply, launchConsole, pressControls } from '../support/editorConsole';
 import { NETWORK_FAILURE } from '../support/fakeServer';
@@ -34,7 +34,9 @@ describe('saving', () => {
   test('the public screens show a saved change without a live message', async () => {
     await openZone();
     await typeText('Name, English', 'Middle Lobby');
-    await pressControls('Save changes', 'Go back', 'Go back', 'Home', /^Route/);
+    await pressControls('Save changes', 'Go back', 'Go back');
+    fireEvent.press(screen.getByLabelText('Home'));
+    await pressControls(/^Route/);
 
     expect(screen.getByText('Middle Lobby')).toBeOnTheScreen();
   });

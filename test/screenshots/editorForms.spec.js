@@ -35,9 +35,12 @@ captureConsoleScreen(
   'zone',
   { open: createRecordOpener('lobby-zones', 'Mid Zone Lobby') },
   {
-    async overlap({ driver }) {
+    async overlap({ driver, t }) {
       await driver.fillField('levelTo', '72');
       await driver.pressAction('editor.form.saveChanges');
+      const toast = driver.getText(t('editor.form.checkFields'));
+      await toast.waitFor();
+      await toast.waitFor({ state: 'hidden' });
     },
     picker: ({ driver }) => driver.openPicker('routeId'),
     async conflict({ driver, editor }) {

@@ -1,6 +1,7 @@
-import { memo, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { memo } from 'react';
+import { View } from 'react-native';
 
+import { useGridLayout } from '../../hooks/useGridLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { radii, sizes } from '../../styles/metrics';
@@ -52,15 +53,9 @@ const DepartureCell = memo(function DepartureCell({ departure, state, minWidth, 
  */
 export default function DepartureGrid({ departures, getState, onPressDeparture }) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const [gridWidth, setGridWidth] = useState(0);
-  const columnCount = Math.max(
-    1,
-    Math.floor((gridWidth + CELL_GAP) / (MIN_CELL_WIDTH * fontScale + CELL_GAP)),
-  );
-  const cellWidth = Math.max(MIN_CELL_WIDTH, Math.floor((gridWidth + CELL_GAP) / columnCount - CELL_GAP));
+  const { cellWidth, onLayout } = useGridLayout(MIN_CELL_WIDTH, CELL_GAP);
   return (
-    <View style={styles.grid} onLayout={(event) => setGridWidth(event.nativeEvent.layout.width)}>
+    <View style={styles.grid} onLayout={onLayout}>
       {departures.map((departure) => (
         <DepartureCell
           key={departure}

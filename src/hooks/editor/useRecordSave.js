@@ -9,6 +9,7 @@ import { describeError, describeSaveError, namesOtherRecords } from '../../utils
 import { showRequestError } from '../../utils/editor/formErrors';
 import { mergeChanges } from '../../utils/editor/recordChanges';
 import { useLocale } from '../useLocale';
+import { useToast } from '../useToast';
 
 /**
  * Saves a record's `form`, whose default values are always the record as it was last read.
@@ -17,6 +18,7 @@ import { useLocale } from '../useLocale';
 export function useRecordSave(form, contentType, onSaved) {
   const locale = useLocale();
   const { t } = locale;
+  const showToast = useToast();
   const [saveRecord] = useSaveRecordMutation();
   const [fetchRecord] = useLazyGetRecordQuery();
   const [fetchRecords] = useLazyListRecordsQuery();
@@ -24,6 +26,8 @@ export function useRecordSave(form, contentType, onSaved) {
   const savedRecord = form.formState.defaultValues;
 
   const showFormError = (message) => form.setError('root', { message });
+  // A field's own error can be scrolled out of view.
+  const reportFieldErrors = () => showToast({ message: t('editor.form.checkFields') });
 
   async function explainError(error, values) {
     const { data: records = [] } = namesOtherRecords(error) ? await fetchRecords(contentType) : {};
@@ -40,7 +44,7 @@ export function useRecordSave(form, contentType, onSaved) {
       return showFormError(t('editor.form.deletedElsewhere'));
     }
     if (showRequestError(form, error, await explainError(error, values))) {
-      showFormError(t('editor.form.checkFields'));
+      reportFieldErrors();
     }
   }
 
@@ -62,7 +66,7 @@ export function useRecordSave(form, contentType, onSaved) {
   function save() {
     // Validation keeps a server error whose field has no input, which would block every later save.
     form.clearErrors();
-    return form.handleSubmit(saveValues, () => showFormError(t('editor.form.checkFields')))();
+    return form.handleSubmit(saveValues, reportFieldErrors)();
   }
 
   function resolveConflict(values) {

@@ -1,11 +1,12 @@
-import Badge from '../../components/Badge';
 import Button from '../../components/Button';
+import { createBadgeProps } from '../../components/editor/console/createBadgeProps';
 import ListAdvice from '../../components/editor/console/ListAdvice';
 import EditorScreen from '../../components/editor/EditorScreen';
 import HistoryButton from '../../components/editor/HistoryButton';
 import QueryList from '../../components/editor/QueryList';
 import EmptyState from '../../components/EmptyState';
 import { EDITOR_TYPES } from '../../config/editorTypes';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useLocale } from '../../hooks/useLocale';
 import { useListRecordsQuery } from '../../services/editor/recordsApi';
 import { layout } from '../../styles/layout';
@@ -15,6 +16,7 @@ export default function RecordListScreen({ navigation, route }) {
   const { contentType } = route.params;
   const locale = useLocale();
   const { t, localize } = locale;
+  const isTextLarge = useIsTextLarge();
   const query = useListRecordsQuery(contentType);
   const records = query.data ?? [];
   const { icon } = EDITOR_TYPES[contentType];
@@ -25,8 +27,11 @@ export default function RecordListScreen({ navigation, route }) {
     icon,
     tone: record.published ? 'primary' : 'neutral',
     title: localize(getRecordLabel(record)),
-    subtitle: describeRecord(contentType, record, locale),
-    trailing: !record.published && <Badge label={t('editor.list.draft')} />,
+    ...createBadgeProps(
+      describeRecord(contentType, record, locale),
+      !record.published && t('editor.list.draft'),
+      isTextLarge,
+    ),
     onPress: () => openRecord(record.id),
   });
 

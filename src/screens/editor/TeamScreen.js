@@ -5,7 +5,6 @@ import AccountSheet from '../../components/editor/accounts/AccountSheet';
 import InvitationSheet from '../../components/editor/accounts/InvitationSheet';
 import EditorScreen from '../../components/editor/EditorScreen';
 import QueryList from '../../components/editor/QueryList';
-import { ROLE_ICONS } from '../../config/editorTypes';
 import { useLocale } from '../../hooks/useLocale';
 import { useListAccountsQuery } from '../../services/editor/accountsApi';
 import { layout } from '../../styles/layout';
@@ -21,8 +20,6 @@ export default function TeamScreen() {
   const selectedAccount = accounts.find(({ id }) => id === selectedId);
 
   const getRowProps = ({ id, email, role, invited }) => ({
-    icon: ROLE_ICONS[role],
-    tone: invited ? 'neutral' : 'primary',
     title: email,
     subtitle: joinDetails(t(`editor.roles.${role}.title`), invited && t('editor.team.invited')),
     onPress: () => setSelectedId(id),

@@ -16,11 +16,17 @@ const recordSchema = type({ id: string(), published: boolean(), version: number(
 
 const getRecordPath = (contentType, id) => `/content/${contentType}/${id}`;
 
+/** The server sorts a route's steps by `order`, which a move in the form does not update. */
+function renumberSteps(values) {
+  const steps = values.steps?.map((step, index) => ({ ...step, order: index + 1 }));
+  return steps ? { ...values, steps } : values;
+}
+
 function createWriteRequest(contentType, values) {
   const target = values.id
     ? { method: 'PUT', url: getRecordPath(contentType, values.id) }
     : { method: 'POST', url: `/content/${contentType}` };
-  return { ...target, data: values, schema: recordSchema };
+  return { ...target, data: renumberSteps(values), schema: recordSchema };
 }
 
 function createPublishRequest(contentType, id, isPublished) {

@@ -58,16 +58,16 @@ function InvitationResult({ email, code }) {
   }
   return (
     <>
-      <Banner
-        icon="mail-unread-outline"
-        title={t('editor.team.notMailed', { email })}
-        message={t('editor.team.codeHint')}
-      />
       <Card isHighlighted>
         <AppText variant="title" color="primary" maxFontSizeMultiplier={1.3} selectable style={styles.code}>
           {code}
         </AppText>
       </Card>
+      <Banner
+        icon="mail-unread-outline"
+        title={t('editor.team.notMailed', { email })}
+        message={t('editor.team.codeHint')}
+      />
       <Button
         variant="secondary"
         icon="share-outline"

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useRecordSave } from '../../../hooks/editor/useRecordSave';
 import { useUnsavedChangesGuard } from '../../../hooks/editor/useUnsavedChangesGuard';
@@ -71,7 +71,9 @@ export default function RecordForm({ contentType, record }) {
             offHint={t('editor.hints.draft')}
           />
         </ScrollBody>
-        <FormError style={styles.error} />
+        <ScrollView style={styles.errorArea}>
+          <FormError style={styles.error} />
+        </ScrollView>
         {conflict && <ConflictSheet conflict={conflict} />}
       </EditorScreen>
     </FormProvider>
@@ -79,5 +81,7 @@ export default function RecordForm({ contentType, record }) {
 }
 
 const styles = StyleSheet.create({
+  // At a large text size a long message scrolls, and leaves room for the fields and the footer.
+  errorArea: { flexGrow: 0, maxHeight: '30%' },
   error: { paddingHorizontal: spacing.gutter, paddingTop: spacing.gap },
 });

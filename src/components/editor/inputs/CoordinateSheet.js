@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAX_TEXT_LENGTH } from '../../../config/editorLimits';
 import { useBuilding } from '../../../hooks/useContent';
@@ -19,11 +19,15 @@ const HARBOUR_BOUNDS = [
   { lat: 22.315, lng: 114.18 },
 ];
 
+const MAP_HEIGHT_FRACTION = 0.34;
+
 /** Picks a point by searching for a place, by tapping the map, or by one after the other. */
 export default function CoordinateSheet({ title, initialPoint, onSelect, onClose }) {
   const { t } = useLocale();
   const { MapView } = useServices();
   const building = useBuilding();
+  const { height } = useWindowDimensions();
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
   const [query, setQuery] = useState('');
   const [point, setPoint] = useState(initialPoint);
   const [center, setCenter] = useState(initialPoint ?? building);
@@ -37,10 +41,11 @@ export default function CoordinateSheet({ title, initialPoint, onSelect, onClose
   }
 
   // The map is in the footer, because inside the sheet's scroll view it would not receive drags on Android.
-  const footer = !isSearching && (
+  // It gives its room to the keyboard during a search.
+  const footer = !isSearching && !isSearchFocused && (
     <>
       {MapView && (
-        <View style={styles.map}>
+        <View style={[styles.map, { height: height * MAP_HEIGHT_FRACTION }]}>
           <MapView
             markers={point ? [{ id: 'selection', kind: 'point', label: title, ...point }] : []}
             focusPoints={center ? [center] : HARBOUR_BOUNDS}
@@ -49,9 +54,7 @@ export default function CoordinateSheet({ title, initialPoint, onSelect, onClose
           />
         </View>
       )}
-      <AppText variant="caption">
-        {t(MapView ? 'editor.coordinates.tapHint' : 'editor.coordinates.noMap')}
-      </AppText>
+
       <Button label={t('editor.coordinates.confirm')} disabled={!point} onPress={() => onSelect(point)} />
     </>
   );
@@ -62,15 +65,21 @@ export default function CoordinateSheet({ title, initialPoint, onSelect, onClose
         label={t('editor.coordinates.search')}
         value={query}
         onChangeText={setQuery}
+        onFocusChange={setIsSearchFocused}
         maxLength={MAX_TEXT_LENGTH.standard}
         autoCorrect={false}
         returnKeyType="search"
       />
       {isSearching && <PlaceSuggestions query={query.trim()} onSelect={selectPlace} />}
+      {footer && (
+        <AppText variant="caption">
+          {t(MapView ? 'editor.coordinates.tapHint' : 'editor.coordinates.noMap')}
+        </AppText>
+      )}
     </EditorSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { aspectRatio: 5 / 4, borderRadius: radii.card, overflow: 'hidden' },
+  map: { borderRadius: radii.card, overflow: 'hidden' },
 });

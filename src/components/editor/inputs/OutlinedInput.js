@@ -11,20 +11,27 @@ export default function OutlinedInput({
   spokenLabel = label,
   hasError,
   trailing,
+  onFocusChange,
   ...inputProps
 }) {
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   const focus = () => inputRef.current.focus();
   useImperativeHandle(ref, () => ({ focus }), []);
+
+  function changeFocus(hasFocus) {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  }
+
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={focus} style={styles.container}>
       <FieldFrame label={label} hasError={hasError} isFocused={isFocused} trailing={trailing}>
         <AppTextInput
           ref={inputRef}
           aria-label={spokenLabel}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onFocus={() => changeFocus(true)}
+          onBlur={() => changeFocus(false)}
           style={inputProps.multiline ? styles.multiline : styles.singleLine}
           {...inputProps}
         />

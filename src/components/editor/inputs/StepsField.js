@@ -29,7 +29,7 @@ export default function StepsField() {
         <StepCard key={id} list={list} index={index} />
       ))}
       <FieldGroup names={['steps']} hint={isFull && t('editor.steps.limit', { limit: MAX_STEP_COUNT })}>
-        <WrappingColumns>
+        <WrappingColumns minWidth={150}>
           <Button
             variant="secondary"
             icon="add"

@@ -11,6 +11,7 @@ import AddTimesSheet from './AddTimesSheet';
 import { TIME_INPUT_PROPS } from './timeInputProps';
 
 const MAX_INTERVAL_MINUTES = 720;
+const EXAMPLE_TIMES = { first: '08:00', last: '10:00' };
 
 function listTimes({ first, last, interval }) {
   const [firstTime, lastTime] = [first, last].map((text) => parseTime(text));
@@ -42,20 +43,16 @@ export default function FillRangeSheet({ onAdd, ...sheetProps }) {
         {...sheetProps}
       >
         <WrappingColumns>
-          <TextField
-            name="first"
-            label={t('editor.timetable.first')}
-            placeholder="08:00"
-            validate={validateTime}
-            {...TIME_INPUT_PROPS}
-          />
-          <TextField
-            name="last"
-            label={t('editor.timetable.last')}
-            placeholder="10:00"
-            validate={validateTime}
-            {...TIME_INPUT_PROPS}
-          />
+          {Object.entries(EXAMPLE_TIMES).map(([name, example]) => (
+            <TextField
+              key={name}
+              name={name}
+              label={t(`editor.timetable.${name}`)}
+              placeholder={example}
+              validate={validateTime}
+              {...TIME_INPUT_PROPS}
+            />
+          ))}
         </WrappingColumns>
         <FieldGroup names={['interval']}>
           <NumberInput

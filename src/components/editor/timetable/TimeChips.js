@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useGridLayout } from '../../../hooks/useGridLayout';
 import { useLocale } from '../../../hooks/useLocale';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
 import { radii, sizes } from '../../../styles/metrics';
@@ -7,45 +8,47 @@ import AppText from '../../AppText';
 import Icon from '../../Icon';
 import Touchable from '../../Touchable';
 
+const CHIP_GAP = 6;
+const MIN_CHIP_WIDTH = { plain: 54, removable: 68 };
+
 /** A grid of departure times. With `onRemove`, each is a button that removes its time. */
 export default function TimeChips({ times, onRemove }) {
-  const { t } = useLocale();
   const styles = useStyles();
+  const { cellWidth, onLayout } = useGridLayout(MIN_CHIP_WIDTH[onRemove ? 'removable' : 'plain'], CHIP_GAP);
   return (
-    <View style={styles.grid}>
-      {times.map((time) => {
-        const text = (
-          <AppText variant="strong" isTabular>
-            {time}
-          </AppText>
-        );
-        return (
-          <View key={time} style={onRemove ? styles.wideCell : styles.cell}>
-            {onRemove ? (
-              <Touchable
-                aria-label={t('editor.form.remove', { label: time })}
-                onPress={() => onRemove(time)}
-                style={[styles.chip, styles.removable]}
-              >
-                {text}
-                <Icon name="close" size={14} color="onSurfaceSubtle" />
-              </Touchable>
-            ) : (
-              <View style={styles.chip}>{text}</View>
-            )}
-          </View>
-        );
-      })}
+    <View style={styles.grid} onLayout={onLayout}>
+      {times.map((time) => (
+        <TimeChip key={time} time={time} minWidth={cellWidth} onRemove={onRemove} />
+      ))}
     </View>
   );
 }
 
-const CELL_PADDING = 3;
+function TimeChip({ time, minWidth, onRemove }) {
+  const { t } = useLocale();
+  const styles = useStyles();
+  const text = (
+    <AppText variant="strong" isTabular>
+      {time}
+    </AppText>
+  );
+  if (!onRemove) {
+    return <View style={[styles.chip, { minWidth }]}>{text}</View>;
+  }
+  return (
+    <Touchable
+      aria-label={t('editor.form.remove', { label: time })}
+      onPress={() => onRemove(time)}
+      style={[styles.chip, styles.removable, { minWidth }]}
+    >
+      {text}
+      <Icon name="close" size={14} color="onSurfaceSubtle" />
+    </Touchable>
+  );
+}
 
 const useStyles = createThemedStyles((colors) => ({
-  grid: { margin: -CELL_PADDING, flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { minWidth: '20%', padding: CELL_PADDING },
-  wideCell: { minWidth: '25%', padding: CELL_PADDING },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: CHIP_GAP },
   chip: {
     paddingHorizontal: 2,
     paddingVertical: 6,

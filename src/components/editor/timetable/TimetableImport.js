@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useFileUpload } from '../../../hooks/editor/useFileUpload';
 import { useLocale } from '../../../hooks/useLocale';
@@ -20,7 +21,11 @@ export default function TimetableImport({ onImport }) {
   const [preview, setPreview] = useState(null);
   const departures = preview?.errors.length === 0 ? preview.departures : null;
   const previewFile = async () => setPreview(await upload.uploadPickedFile());
-  const previewText = async () => setPreview(await upload.uploadText(pastedText));
+
+  async function previewText() {
+    Keyboard.dismiss();
+    setPreview(await upload.uploadText(pastedText));
+  }
 
   function closeSheet() {
     upload.resetUpload();
@@ -64,6 +69,8 @@ export default function TimetableImport({ onImport }) {
           onClose={closeSheet}
           footer={renderAction()}
         >
+          {preview && !departures && <ImportErrors errors={preview.errors} />}
+          <UploadProgress upload={upload} />
           {departures ? (
             <TimetablePreview departures={departures} />
           ) : (
@@ -78,8 +85,6 @@ export default function TimetableImport({ onImport }) {
               multiline
             />
           )}
-          {preview && !departures && <ImportErrors errors={preview.errors} />}
-          <UploadProgress upload={upload} />
         </EditorSheet>
       )}
     </>

@@ -82,8 +82,8 @@ export default {
   'shuttle-lines': {
     title: '穿梭巴士路線',
     delete: '刪除穿梭巴士路線',
-    edit: '編輯穿梭巴士路線',
-    new: '新增穿梭巴士路線',
+    edit: '編輯巴士路線',
+    new: '新增巴士路線',
     purpose: '每個方向一條路線，各有時間表。',
     setUp: '新增穿梭巴士路線',
   },
