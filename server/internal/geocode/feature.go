@@ -21,6 +21,7 @@ type feature struct {
 	aliases    []string
 	category   *category
 	importance float64
+	isAirport  bool
 	// house is set on the feature that names the street of an address.
 	house *house
 }
@@ -53,6 +54,7 @@ func listFeatures(source *extract.Extract) []feature {
 	for _, relation := range source.Relations {
 		addElement(relation.Tags, func() (circle, bool) { return measureRelation(source, relation) })
 	}
+	moveAirportsToStations(features)
 	return features
 }
 
@@ -84,7 +86,7 @@ func describeElement(tags osm.Tags) []feature {
 }
 
 func describeNamedElement(name localized.Text, tags osm.Tags) feature {
-	described := feature{name: name, category: findCategory(tags)}
+	described := feature{name: name, category: findCategory(tags), isAirport: tags.Find("aeroway") == "aerodrome"}
 	if described.category == nil {
 		return described
 	}

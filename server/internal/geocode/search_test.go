@@ -112,3 +112,12 @@ func TestRelationLiesAtItsLargestOutline(t *testing.T) {
 
 	assert.InDelta(t, 5300, measureNorthMeters(requireResolved(t, builder.buildIndex(), "Jade University")), 1)
 }
+
+func TestAirportLiesAtItsStation(t *testing.T) {
+	var builder extractBuilder
+	builder.addOutline(0, 6000, "aeroway=aerodrome", "name=Jade International Airport")
+	builder.addNode(3100, "railway=station", "name=Midfield Concourse")
+	builder.addNode(5500, "railway=station", "name=Airport")
+
+	assert.InDelta(t, 5500, measureNorthMeters(requireResolved(t, builder.buildIndex(), "Jade International Airport")), 1)
+}

@@ -51,7 +51,7 @@ func listSynonyms(described feature, tags osm.Tags) []string {
 	if subject, owner, found := strings.Cut(name.En, " of "); found {
 		synonyms = append(synonyms, owner+" "+subject)
 	}
-	if tags.Find("aeroway") == "aerodrome" {
+	if described.isAirport {
 		synonyms = append(synonyms, strings.Replace(name.En, " International", "", 1), strings.Replace(name.Zh, "國際", "", 1))
 	}
 	if initials := joinInitials(name.En); len(initials) >= minInitialCount && described.category == categoryLandmark && isNotable(tags) {
