@@ -26,7 +26,13 @@ export default function NavigateScreen({ route: { params } }) {
   const form = useTripForm(location);
   const journey = useJourney(form.trip, mode, location.status === 'precise' ? location.fix : null);
   const indoorTarget = useIndoorTarget(params, mode);
-  const openInMaps = useMapsHandoff(journey.ends, mode);
+  const openInMaps = useMapsHandoff(
+    {
+      start: journey.ends.start ?? form.trip?.start,
+      destination: journey.ends.destination ?? form.trip?.destination,
+    },
+    mode,
+  );
   useKeepAwake(journey.hasDirections);
 
   const isTyping = form.draft !== null;

@@ -23,7 +23,7 @@ function formatMapsEnd(end, mode, building) {
     const { lat, lng } = (mode === 'drive' ? building.driveEntrance : building.walkEntrance) ?? building;
     return `${lat},${lng}`;
   }
-  return `${end.lat},${end.lng}`;
+  return end.address ?? `${end.lat},${end.lng}`;
 }
 
 function formatQuery(parameters) {

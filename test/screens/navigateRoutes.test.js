@@ -135,6 +135,16 @@ describe('no route', () => {
 });
 
 describe('a failed request', () => {
+  test("still hands the typed address to the phone's maps app", async () => {
+    const { server, services } = await launchJourney();
+    server.on('POST /navigate', { status: 500 });
+    await submitPlace('Langham Place');
+
+    await pressControl('Open in maps app');
+
+    expect(services.links.openUrl).toHaveBeenCalledWith(expect.stringContaining('Langham%20Place'));
+  });
+
   test.each([
     ['a server error', { status: 500 }],
     ['an HTML page with status 200', { data: '<html>Sign in to Wi-Fi</html>' }],

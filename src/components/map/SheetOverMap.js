@@ -37,6 +37,18 @@ export default function SheetOverMap({ scene, collapsedShare, isHeldOpen, conten
   const collapsedHeight = Math.round(height * (isTextLarge ? LARGE_TEXT_SHARE : collapsedShare));
   const sheetTop = collapsedHeight - HANDLE_OVERHANG;
 
+  // Called for every frame of a drag.
+  function handlePan() {
+    if (!isPanned) {
+      setIsPanned(true);
+    }
+  }
+
+  function recenterMap() {
+    setIsPanned(false);
+    setIsExpanded(false);
+  }
+
   return (
     <View style={styles.screen}>
       <MapView
@@ -48,7 +60,7 @@ export default function SheetOverMap({ scene, collapsedShare, isHeldOpen, conten
           bottom: sheetTop + CREDIT_HEIGHT,
           left: spacing.gutter,
         }}
-        onPan={() => setIsPanned(true)}
+        onPan={handlePan}
         style={StyleSheet.absoluteFill}
       />
       <MapCredit style={[styles.credit, { bottom: sheetTop + spacing.small }]} />
@@ -64,10 +76,7 @@ export default function SheetOverMap({ scene, collapsedShare, isHeldOpen, conten
             icon="locate-outline"
             color="primary"
             label={t('journey.map.recenter')}
-            onPress={() => {
-              setIsPanned(false);
-              setIsExpanded(false);
-            }}
+            onPress={recenterMap}
             style={styles.mapButton}
           />
         </View>
