@@ -1,6 +1,7 @@
 package main
 
 import (
+	"errors"
 	"fmt"
 	"math/rand/v2"
 
@@ -19,6 +20,9 @@ const (
 // checkRandomDrives routes between random points, and fails if any route breaks a rule of source.
 func checkRandomDrives(source *extract.Extract, router *routing.Router, settings options) error {
 	rules := newRoadRules(source)
+	if len(rules.roadNodes) == 0 {
+		return errors.New("the extract has no road for cars")
+	}
 	random := rand.New(rand.NewPCG(settings.seed, 0))
 	drawEndpoint := func() *routing.Endpoint {
 		point := rules.roadNodes[random.IntN(len(rules.roadNodes))].Point()
@@ -44,6 +48,9 @@ func checkRandomDrives(source *extract.Extract, router *routing.Router, settings
 		violationCount, driveCount, settings.seed, attemptCount, rules.restrictionCount)
 	if violationCount > 0 {
 		return fmt.Errorf("%d violations of one-way streets or turn restrictions", violationCount)
+	}
+	if driveCount < settings.driveCount {
+		return fmt.Errorf("only %d of %d random drives have a route", driveCount, settings.driveCount)
 	}
 	return nil
 }
