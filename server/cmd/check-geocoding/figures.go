@@ -97,17 +97,17 @@ func measureError(place geocode.Place, known landmark) float64 {
 func (c checker) addTypo(name []rune) string {
 	name = slices.Clone(name)
 	position := c.random.IntN(len(name))
-	stray := 'a' + c.random.Int32N('z'-'a'+1)
+	wrongCharacter := 'a' + c.random.Int32N('z'-'a'+1)
 	if unicode.Is(unicode.Han, name[position]) {
-		stray = '一' + c.random.Int32N('龥'-'一'+1)
+		wrongCharacter = '一' + c.random.Int32N('龥'-'一'+1)
 	}
 	switch c.random.IntN(4) {
 	case 0:
 		name = slices.Delete(name, position, position+1)
 	case 1:
-		name = slices.Insert(name, position, stray)
+		name = slices.Insert(name, position, wrongCharacter)
 	case 2:
-		name[position] = stray
+		name[position] = wrongCharacter
 	default:
 		next := min(position+1, len(name)-1)
 		name[position], name[next] = name[next], name[position]

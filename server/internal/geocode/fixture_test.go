@@ -1,7 +1,6 @@
 package geocode
 
 import (
-	"strings"
 	"sync"
 	"testing"
 
@@ -9,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"ascent/internal/extract"
+	"ascent/internal/extract/extracttest"
 	"ascent/internal/geo"
 )
 
@@ -35,24 +35,15 @@ type extractBuilder struct {
 	osm.OSM
 }
 
-func parseTags(pairs []string) osm.Tags {
-	var tags osm.Tags
-	for _, pair := range pairs {
-		key, value, _ := strings.Cut(pair, "=")
-		tags = append(tags, osm.Tag{Key: key, Value: value})
-	}
-	return tags
-}
-
 func (b *extractBuilder) addNode(northMeters float64, tags ...string) osm.NodeID {
 	point := locateNorth(northMeters)
 	id := osm.NodeID(len(b.Nodes) + 1)
-	b.Nodes = append(b.Nodes, &osm.Node{ID: id, Lat: point.Lat, Lon: point.Lng, Tags: parseTags(tags)})
+	b.Nodes = append(b.Nodes, &osm.Node{ID: id, Lat: point.Lat, Lon: point.Lng, Tags: extracttest.ParseTags(tags...)})
 	return id
 }
 
 func (b *extractBuilder) addWay(nodeIDs []osm.NodeID, tags ...string) osm.WayID {
-	way := &osm.Way{ID: osm.WayID(len(b.Ways) + 1), Tags: parseTags(tags)}
+	way := &osm.Way{ID: osm.WayID(len(b.Ways) + 1), Tags: extracttest.ParseTags(tags...)}
 	for _, id := range nodeIDs {
 		way.Nodes = append(way.Nodes, osm.WayNode{ID: id})
 	}
@@ -73,7 +64,7 @@ func (b *extractBuilder) addOutline(fromMeters, toMeters float64, tags ...string
 }
 
 func (b *extractBuilder) addRelation(wayIDs []osm.WayID, tags ...string) {
-	relation := &osm.Relation{ID: osm.RelationID(len(b.Relations) + 1), Tags: parseTags(tags)}
+	relation := &osm.Relation{ID: osm.RelationID(len(b.Relations) + 1), Tags: extracttest.ParseTags(tags...)}
 	for _, id := range wayIDs {
 		relation.Members = append(relation.Members, osm.Member{Type: osm.TypeWay, Ref: int64(id), Role: "outer"})
 	}

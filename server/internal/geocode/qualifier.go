@@ -9,8 +9,8 @@ import (
 )
 
 const (
-	// qualifierSlackMeters is how far outside a qualifier a place may lie.
-	qualifierSlackMeters = 250
+	// qualifierToleranceMeters is how far outside a qualifier a place may lie.
+	qualifierToleranceMeters = 250
 	// A qualified place loses points with the square of its distance from the qualifier: all of
 	// maxDistancePenalty at the edge of a district, or at minPenaltyRangeMeters from anything smaller.
 	maxDistancePenalty    = 100
@@ -100,7 +100,7 @@ func (q qualifier) apply(subject match) (match, bool) {
 
 func qualifyMatch(subject, area match) (match, bool) {
 	isRegion := area.getScale() == scaleRegion
-	reachMeters := area.radiusMeters + qualifierSlackMeters
+	reachMeters := area.radiusMeters + qualifierToleranceMeters
 	if geo.DistanceMeters(subject.centre, area.centre) > reachMeters+subject.record.streetSpanMeters+area.record.streetSpanMeters {
 		return subject, false
 	}

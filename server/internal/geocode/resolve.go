@@ -28,8 +28,8 @@ func (i *Index) Resolve(query string) (Place, bool) {
 	best := result.matches[0]
 	isUncertain := best.isPartial ||
 		best.record.category == categoryBoundary ||
-		(best.hasTypo && !i.isEvidentTypo(result.words)) ||
-		isObscureWord(best, result.words) ||
+		(best.hasTypo && !i.hasUnknownWord(result.words)) ||
+		isOneWordForMinorPlace(best, result.words) ||
 		isGenericName(best, result.matches[1:]) ||
 		slices.ContainsFunc(result.matches[1:], best.isAmbiguousWith)
 	if isUncertain {
@@ -38,9 +38,9 @@ func (i *Index) Resolve(query string) (Place, bool) {
 	return i.describeMatch(best), true
 }
 
-// isObscureWord reports whether one word matched a minor place. Some shop or block is called
+// isOneWordForMinorPlace reports whether one word matched a minor place. Some shop or block is called
 // "London" or "Home", and it is rarely what the user means.
-func isObscureWord(best match, words []string) bool {
+func isOneWordForMinorPlace(best match, words []string) bool {
 	isOneWord := len(words) == 1 || measureKey(joinKey(words)) < minTypoKeyLength
 	return isOneWord && best.isMinor()
 }
@@ -60,9 +60,9 @@ func isGenericName(best match, others ranking) bool {
 	return nameCount >= minGenericNameCount || (nameCount > 0 && best.record.category == categoryOther)
 }
 
-// isEvidentTypo reports whether words has one that no name contains. Otherwise they may name a
+// hasUnknownWord reports whether words has one that no name contains. Otherwise they may name a
 // place that the extract lacks: "Tak On Building" is one letter from "Tai On Building".
-func (i *Index) isEvidentTypo(words []string) bool {
+func (i *Index) hasUnknownWord(words []string) bool {
 	return measureKey(joinKey(words)) >= minResolvedTypoLength && slices.ContainsFunc(words, func(word string) bool {
 		_, isKnown := i.vocabulary[word]
 		return !isKnown && abbreviations[word] == "" && isLetter(word) && !localized.ContainsHan(word)

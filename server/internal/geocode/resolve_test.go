@@ -81,7 +81,7 @@ func TestDistrictChoosesAmongPlacesOfOneName(t *testing.T) {
 	assert.InDelta(t, mongKokMeters+100, measureNorthMeters(requireResolved(t, loadKowloon(), "Cafe Lumiere Mong Kok")), 1)
 }
 
-func TestResolveRefusesDoubtfulQueries(t *testing.T) {
+func TestResolveRefusesUncertainQueries(t *testing.T) {
 	for name, query := range map[string]string{
 		"nonsense":                        "asdfgh",
 		"empty":                           "",

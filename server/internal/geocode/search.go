@@ -7,10 +7,11 @@ import (
 )
 
 // Search returns up to limit suggestions for query, best first. The query may be unfinished.
+// The result is never nil.
 func (i *Index) Search(query string, limit int) []Place {
 	matches := i.findBestAttempt(query).matches
 	if len(matches) == 0 {
-		matches = i.findSurroundings(query)
+		matches = i.findEnclosingPlaces(query)
 	}
 	places := []Place{}
 	for _, found := range matches {
@@ -55,11 +56,11 @@ func (i *Index) findBestAttempt(query string) attempt {
 	return fallback
 }
 
-// findSurroundings returns the places that query names after its first commas. They are worth
+// findEnclosingPlaces returns the places that query names after its first commas. They are worth
 // suggesting when the extract lacks the place itself, as with "Acme Ltd, Langham Place".
-func (i *Index) findSurroundings(query string) ranking {
+func (i *Index) findEnclosingPlaces(query string) ranking {
 	for _, tail := range listTails(query) {
-		if matches := i.attemptAsSpelt(tail).matches; matches.hasExactName() && !isObscureWord(matches[0], tail.words) {
+		if matches := i.attemptAsSpelt(tail).matches; matches.hasExactName() && !isOneWordForMinorPlace(matches[0], tail.words) {
 			return matches
 		}
 	}

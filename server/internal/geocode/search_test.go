@@ -30,7 +30,7 @@ func TestSearchFindsNothingForNonsense(t *testing.T) {
 	}
 }
 
-func TestSearchSuggestsSurroundingsOfUnknownPlace(t *testing.T) {
+func TestSearchSuggestsPlaceThatEnclosesUnknownPlace(t *testing.T) {
 	assert.Equal(t, "Langham Place", requireFirstSuggestion(t, loadKowloon(), "Acme Ltd, Langham Place").Name.En)
 }
 

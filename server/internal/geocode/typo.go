@@ -108,6 +108,7 @@ func cutFirstCharacter(text string) (first, rest string) {
 	return text[:size], text[size:]
 }
 
+// isLetter reports whether character is not a digit: a key holds only letters and digits.
 func isLetter(character string) bool {
 	return character[0] < '0' || character[0] > '9'
 }

@@ -8,15 +8,15 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-// listSingleEdits returns name with each deletion, swap, insertion of stray and replacement by it.
-func listSingleEdits(name []rune, stray rune) []string {
+// listSingleEdits returns name with each deletion, swap, insertion of character and replacement by it.
+func listSingleEdits(name []rune, character rune) []string {
 	var edits []string
 	for index := range name {
 		before, after := name[:index], name[index+1:]
 		edits = append(edits,
 			string(slices.Concat(before, after)),
-			string(slices.Concat(before, []rune{stray}, after)),
-			string(slices.Concat(before, []rune{stray}, name[index:])))
+			string(slices.Concat(before, []rune{character}, after)),
+			string(slices.Concat(before, []rune{character}, name[index:])))
 		if len(after) > 0 {
 			edits = append(edits, string(slices.Concat(before, []rune{after[0], name[index]}, after[1:])))
 		}
@@ -42,8 +42,8 @@ func TestCharacterFoldingIsIdempotent(t *testing.T) {
 	simplified := loadSimplifiedCharacters()
 	require.NotEmpty(t, simplified)
 	for _, folded := range simplified {
-		_, foldsAgain := simplified[folded]
-		assert.False(t, foldsAgain, string(folded))
+		_, hasReplacement := simplified[folded]
+		assert.False(t, hasReplacement, string(folded))
 	}
 }
 

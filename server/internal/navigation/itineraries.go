@@ -27,7 +27,7 @@ func (s *Service) PlanItineraries(trip Trip) TransitResult {
 	to, toName := describeEnd(trip.Destination, result.Destination, tower)
 	itineraries, err := s.planner.Plan(transit.Request{From: from, To: to, DepartAt: trip.DepartAt, StepFree: trip.StepFree})
 	if err != nil {
-		result.Reason = explainError(err, NoService)
+		result.Reason = mapErrorToReason(err, NoService)
 		return result
 	}
 	for _, itinerary := range itineraries {

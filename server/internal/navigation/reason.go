@@ -31,12 +31,12 @@ var reasonByError = map[error]Reason{
 	transit.ErrFeedExpired:       FeedExpired,
 }
 
-// explainError returns the reason that err stands for, or otherwise when it names no particular one.
-func explainError(err error, otherwise Reason) Reason {
+// mapErrorToReason returns the reason for err, or fallback if reasonByError has none.
+func mapErrorToReason(err error, fallback Reason) Reason {
 	for target, reason := range reasonByError {
 		if errors.Is(err, target) {
 			return reason
 		}
 	}
-	return otherwise
+	return fallback
 }

@@ -34,7 +34,7 @@ func (s *Service) FindRoute(trip Trip) RouteResult {
 	}
 	route, err := router.FindRoute(makeEndpoint(router, trip.Start, tower), makeEndpoint(router, trip.Destination, tower))
 	if err != nil {
-		result.Reason = explainError(err, NotConnected)
+		result.Reason = mapErrorToReason(err, NotConnected)
 		return result
 	}
 	result.Route = &Route{

@@ -85,9 +85,8 @@ func (s *Service) FeedEndDate() (time.Time, bool) {
 // SuggestPlaces returns the places that match a name or address as far as it is typed, best first.
 // The result is never nil.
 func (s *Service) SuggestPlaces(query string) []geocode.Place {
-	suggestions := []geocode.Place{}
-	if s.places != nil {
-		suggestions = append(suggestions, s.places.Search(query, suggestionLimit)...)
+	if s.places == nil {
+		return []geocode.Place{}
 	}
-	return suggestions
+	return s.places.Search(query, suggestionLimit)
 }

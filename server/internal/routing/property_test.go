@@ -61,12 +61,12 @@ func TestDrivesAgreeWithReferenceSearch(t *testing.T) {
 	checkProperty(t, func(t *rapid.T) {
 		n := generateNetwork(t)
 		router := NewDriveRouter(n.layout.BuildExtract())
-		makers := []func(geo.Point) *Endpoint{router.NewEndpoint, router.NewAnchor}
+		constructors := []func(geo.Point) *Endpoint{router.NewEndpoint, router.NewAnchor}
 		for trip := range tripsPerNetwork {
 			start, destination := n.drawNode(t), n.drawNode(t)
 			expectedCost := n.searchLeastCost(start, destination)
 			// The trips cycle through every combination of plain endpoint and anchor.
-			route, err := router.FindRoute(makers[trip%2](n.locate(start)), makers[trip/2%2](n.locate(destination)))
+			route, err := router.FindRoute(constructors[trip%2](n.locate(start)), constructors[trip/2%2](n.locate(destination)))
 			if math.IsInf(expectedCost, 1) {
 				require.ErrorIs(t, err, ErrNotConnected)
 				continue

@@ -1,6 +1,10 @@
 package routing
 
-import "ascent/internal/geo"
+import (
+	"math"
+
+	"ascent/internal/geo"
+)
 
 // MaxSnapMeters is the farthest that the start or destination may be from a street.
 const MaxSnapMeters = 500
@@ -26,7 +30,7 @@ type snapFilter func(segmentID) (extraMeters float64, isAcceptable bool)
 
 // findNearestSnap returns the snap of the origin of local with the least distance plus extra metres.
 func (r *Router) findNearestSnap(local plane, filter snapFilter) (nearest snap, found bool) {
-	leastMeters := float64(unreachedCost)
+	leastMeters := math.Inf(1)
 	for _, radius := range snapRadii {
 		r.streets.surface.visit(local.surround(radius), func(id segmentID) {
 			extraMeters, isAcceptable := filter(id)

@@ -81,7 +81,7 @@ func TestDriveFromPierStartsOnShore(t *testing.T) {
 }
 
 func TestSnapLimitIs500Meters(t *testing.T) {
-	drawAt := func(meters float64) trips {
+	drawAt := func(meters float64) routeFinder {
 		return newDrives(t, extracttest.Draw(meters, "1AB").AddWays("AB", road))
 	}
 	assert.NoError(t, drawAt(495).findError('1', 'B'))

@@ -12,7 +12,7 @@ import (
 )
 
 // describeSteps returns "maneuver street" for each step of a trip before its arrival.
-func (s trips) describeSteps(from, to rune) []string {
+func (s routeFinder) describeSteps(from, to rune) []string {
 	s.t.Helper()
 	steps := s.requireRoute(from, to).Steps
 	var descriptions []string

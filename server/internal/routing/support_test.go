@@ -14,44 +14,44 @@ const (
 	oneway  = "oneway=yes"
 )
 
-// trips finds routes between the named nodes of a map.
-type trips struct {
+// routeFinder finds routes between the named nodes of a map.
+type routeFinder struct {
 	t      *testing.T
 	layout *extracttest.Map
 	router *Router
 }
 
-func newDrives(t *testing.T, layout *extracttest.Map) trips {
-	return trips{t, layout, NewDriveRouter(layout.BuildExtract())}
+func newDrives(t *testing.T, layout *extracttest.Map) routeFinder {
+	return routeFinder{t, layout, NewDriveRouter(layout.BuildExtract())}
 }
 
-func newWalks(t *testing.T, layout *extracttest.Map) trips {
-	return trips{t, layout, NewWalker(layout.BuildExtract()).SelectRouter(false)}
+func newWalks(t *testing.T, layout *extracttest.Map) routeFinder {
+	return routeFinder{t, layout, NewWalker(layout.BuildExtract()).SelectRouter(false)}
 }
 
-func newStepFreeWalks(t *testing.T, layout *extracttest.Map) trips {
-	return trips{t, layout, NewWalker(layout.BuildExtract()).SelectRouter(true)}
+func newStepFreeWalks(t *testing.T, layout *extracttest.Map) routeFinder {
+	return routeFinder{t, layout, NewWalker(layout.BuildExtract()).SelectRouter(true)}
 }
 
-func (s trips) findRoute(from, to rune) (Route, error) {
-	return s.router.FindRoute(s.router.NewEndpoint(s.layout.Point(from)), s.router.NewEndpoint(s.layout.Point(to)))
+func (f routeFinder) findRoute(from, to rune) (Route, error) {
+	return f.router.FindRoute(f.router.NewEndpoint(f.layout.Point(from)), f.router.NewEndpoint(f.layout.Point(to)))
 }
 
-func (s trips) requireRoute(from, to rune) Route {
-	s.t.Helper()
-	route, err := s.findRoute(from, to)
-	require.NoError(s.t, err)
+func (f routeFinder) requireRoute(from, to rune) Route {
+	f.t.Helper()
+	route, err := f.findRoute(from, to)
+	require.NoError(f.t, err)
 	return route
 }
 
 // listNodes returns the names of the nodes that the route passes.
-func (s trips) listNodes(from, to rune) string {
-	s.t.Helper()
-	return s.layout.NamePoints(s.requireRoute(from, to).Line.Points())
+func (f routeFinder) listNodes(from, to rune) string {
+	f.t.Helper()
+	return f.layout.NamePoints(f.requireRoute(from, to).Line.Points())
 }
 
-func (s trips) findError(from, to rune) error {
-	_, err := s.findRoute(from, to)
+func (f routeFinder) findError(from, to rune) error {
+	_, err := f.findRoute(from, to)
 	return err
 }
 

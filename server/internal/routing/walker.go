@@ -66,6 +66,7 @@ func (w *Walker) FindWalk(from, to geo.Point, stepFree bool) (Walk, error) {
 // checkStepFreePath returns the error of a step-free trip, given the result of its search. It
 // compares with the ordinary walk between the same ends to tell whether steps are the cause.
 func (r *Router) checkStepFreePath(ends [2]*Endpoint, found path, searchErr error) error {
+	// An ordinary walk cannot snap nearer than 0 m, so such ends need no comparison.
 	if searchErr == nil && isWithinTolerance(found.snaps, [2]snap{}) {
 		return nil
 	}

@@ -15,9 +15,9 @@ const (
 	// majorNearbyMeters is the same radius for stations and piers.
 	majorNearbyMeters = 1000
 
-	// usualWalkMeters is the longest walk to a stop, unless only a walk of up to maxWalkMeters will do.
-	usualWalkMeters = 1500
-	maxWalkMeters   = 3000
+	// defaultWalkMeters is the longest walk to a stop, unless only a walk of up to maxWalkMeters will do.
+	defaultWalkMeters = 1500
+	maxWalkMeters     = 3000
 
 	// minMetersPerDegree is less than the length of a degree of latitude anywhere.
 	minMetersPerDegree = 110_000

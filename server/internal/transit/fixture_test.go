@@ -163,8 +163,8 @@ func newRequest(t require.TestingT, hongKongTime string) transit.Request {
 	return transit.Request{From: start, To: destination, DepartAt: departAt}
 }
 
-// summarize describes each itinerary by its rides, as in "1/2 11:05 > 3 11:30": the lines, then the departure.
-func summarize(itineraries []transit.Itinerary) []string {
+// summarizeRides describes each itinerary by its rides, as in "1/2 11:05 > 3 11:30": the lines, then the departure.
+func summarizeRides(itineraries []transit.Itinerary) []string {
 	var summaries []string
 	for _, itinerary := range itineraries {
 		var rides []string

@@ -57,15 +57,15 @@ func newLabelSet(timetable *timetable) *labelSet {
 
 func (l *labelSet) reset() {
 	for _, ready := range l.ready {
-		fill(ready, readyLabel{cost: unreached})
+		fillSlice(ready, readyLabel{cost: unreached})
 	}
-	fill(l.arrivals, arrivalLabel{cost: unreached})
-	fill(l.bestReadyCost, unreached)
-	fill(l.egressSeconds, unreached)
-	fill(l.firstPosition, unreached)
+	fillSlice(l.arrivals, arrivalLabel{cost: unreached})
+	fillSlice(l.bestReadyCost, unreached)
+	fillSlice(l.egressSeconds, unreached)
+	fillSlice(l.firstPosition, unreached)
 }
 
-func fill[Value any](values []Value, value Value) {
+func fillSlice[Value any](values []Value, value Value) {
 	for index := range values {
 		values[index] = value
 	}

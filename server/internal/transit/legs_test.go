@@ -74,7 +74,7 @@ func TestTransferWithinAStationStaysOffTheStreet(t *testing.T) {
 		addStop("Platform 1", 5000, 0, 0, "Central").addStop("Platform 2", 5010, 0, 0, "Central").
 		addTrain("A", "Home,11:05", "Platform 1,11:15").addTrain("B", "Platform 2,11:20", "Tower,11:30")
 	itineraries := feed.planAt(t, "11:00")
-	require.Equal(t, []string{"A 11:05 > B 11:20"}, summarize(itineraries))
+	require.Equal(t, []string{"A 11:05 > B 11:20"}, summarizeRides(itineraries))
 	assert.Equal(t, 120, itineraries[0].Legs[2].DurationSeconds)
 	assert.Equal(t, 10, itineraries[0].Legs[2].DistanceMeters)
 }

@@ -51,7 +51,7 @@ func TestLineIsNamedAsRidersCallIt(t *testing.T) {
 	}
 }
 
-func TestHeadsignThatRepeatsTheRouteIDGivesWayToTheLastStop(t *testing.T) {
+func TestHeadsignThatRepeatsTheRouteIDIsReplacedByTheLastStop(t *testing.T) {
 	lastStop := localized.Text{En: "Central Pier"}
 	assert.Equal(t, lastStop, chooseHeadsign(localized.Text{En: "7030"}, gtfs.Route{ID: "7030"}, lastStop))
 	assert.Equal(t, "Central", chooseHeadsign(localized.Text{En: "Central"}, gtfs.Route{ID: "Central-1"}, lastStop).En)

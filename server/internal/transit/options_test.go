@@ -12,7 +12,7 @@ func TestPlanListsEveryDirectLineByArrival(t *testing.T) {
 		addBus("late", "Corner,11:59", "Tower,12:10").
 		addBus("fast", "Home,11:10", "Tower,11:20").
 		addBus("reverse", "Tower,11:10", "Home,11:20")
-	assert.Equal(t, []string{"fast 11:10", "slow 11:01", "late 11:59"}, summarize(feed.planAt(t, "11:00")))
+	assert.Equal(t, []string{"fast 11:10", "slow 11:01", "late 11:59"}, summarizeRides(feed.planAt(t, "11:00")))
 }
 
 func TestPlanMergesLinesThatShareALeg(t *testing.T) {
@@ -20,19 +20,25 @@ func TestPlanMergesLinesThatShareALeg(t *testing.T) {
 		addBus("1", "Home,11:15", "Tower,11:35").
 		addBus("2", "Home,11:05", "Midway,11:15", "Tower,11:27").
 		addBus("3", "Next bay,11:10", "Tower,11:30")
-	assert.Equal(t, []string{"2/3/1 11:05"}, summarize(feed.planAt(t, "11:00")))
+	assert.Equal(t, []string{"2/3/1 11:05"}, summarizeRides(feed.planAt(t, "11:00")))
 }
 
 func TestPlanMergesLinesThatShareTheLegOfATransfer(t *testing.T) {
 	feed := newFeed().addBus("1", "Home,11:05", "Midway,11:15").
 		addBus("2", "Midway,11:20", "Tower,11:30").addBus("3", "Midway,11:25", "Tower,11:35")
-	assert.Equal(t, []string{"1 11:05 > 2/3 11:20"}, summarize(feed.planAt(t, "11:00")))
+	assert.Equal(t, []string{"1 11:05 > 2/3 11:20"}, summarizeRides(feed.planAt(t, "11:00")))
 }
 
 func TestPlanSkipsADepartureBeforeTheWalkEnds(t *testing.T) {
 	feed := newFeed().addStop("Corner", 400, 0).addBus("1", "Corner,00:00", "Tower,00:20").
 		addRow("frequencies", "1", "11:02:00", "12:00:00", 600)
-	assert.Equal(t, []string{"1 11:12"}, summarize(feed.planAt(t, "11:00")))
+	assert.Equal(t, []string{"1 11:12"}, summarizeRides(feed.planAt(t, "11:00")))
+}
+
+func TestPlanOffersALaterTripWhenTheFirstLeavesBeforeTheWalkEnds(t *testing.T) {
+	feed := newFeed().addStop("Corner", 400, 0).addBus("1", "Corner,11:02", "Tower,11:20").
+		addRow("trips", "1", "slower", "daily").addCalls("slower", "Corner,11:59", "Tower,12:40")
+	assert.Equal(t, []string{"1 11:59"}, summarizeRides(feed.planAt(t, "11:00")))
 }
 
 func TestPlanLooksFartherForAStationThanForABusStop(t *testing.T) {
@@ -40,13 +46,13 @@ func TestPlanLooksFartherForAStationThanForABusStop(t *testing.T) {
 		addBus("1", "Home,11:05", "Tower,11:25").
 		addBus("2", "Far stop,11:20", "Tower,11:40").
 		addTrain("train", "Station,11:20", "Tower,11:40")
-	assert.Equal(t, []string{"1 11:05", "train 11:20"}, summarize(feed.planAt(t, "11:00")))
+	assert.Equal(t, []string{"1 11:05", "train 11:20"}, summarizeRides(feed.planAt(t, "11:00")))
 }
 
 func TestPlanLooksFartherWhereNoStopIsNear(t *testing.T) {
 	feed := newFeed().addStop("Far stop", 2000, 0).addStop("Farther stop", 2200, 0).
 		addBus("1", "Far stop,11:35", "Tower,11:45").addBus("2", "Farther stop,11:59", "Tower,12:30")
-	assert.Equal(t, []string{"1 11:35", "2 11:59"}, summarize(feed.planAt(t, "11:00")))
+	assert.Equal(t, []string{"1 11:35", "2 11:59"}, summarizeRides(feed.planAt(t, "11:00")))
 }
 
 func TestPlanStartsBesideAnIsolatedStreet(t *testing.T) {
@@ -54,14 +60,14 @@ func TestPlanStartsBesideAnIsolatedStreet(t *testing.T) {
 	request.From = getPoint(3000, -200)
 	for _, stopNorth := range []int{0, 600} {
 		feed := newFeed().addStop("Stop", 3000, stopNorth).addBus("1", "Stop,11:20", "Tower,11:40")
-		assert.Equal(t, []string{"1 11:20"}, summarize(feed.plan(t, request)), stopNorth)
+		assert.Equal(t, []string{"1 11:20"}, summarizeRides(feed.plan(t, request)), stopNorth)
 	}
 }
 
 func TestPlanOffersALongerWalkToAFasterLine(t *testing.T) {
 	feed := newFeed().addStop("Far stop", 600, 0).
 		addBus("slow", "Home,11:05", "Tower,11:55").addBus("fast", "Far stop,11:10", "Tower,11:20")
-	assert.Equal(t, []string{"fast 11:10", "slow 11:05"}, summarize(feed.planAt(t, "11:00")))
+	assert.Equal(t, []string{"fast 11:10", "slow 11:05"}, summarizeRides(feed.planAt(t, "11:00")))
 }
 
 func TestPlanDoesNotWalkToAStopAcrossTheHarbour(t *testing.T) {
@@ -77,13 +83,13 @@ func TestPlanTransfersOnFootButNotAcrossTheHarbour(t *testing.T) {
 		addBus("1", "Home,11:05", "Shore,11:15").
 		addBus("across", "North shore,11:25", "Tower,11:30").
 		addBus("2", "Next block,11:25", "Tower,11:45")
-	assert.Equal(t, []string{"1 11:05 > 2 11:25"}, summarize(feed.planAt(t, "11:00")))
+	assert.Equal(t, []string{"1 11:05 > 2 11:25"}, summarizeRides(feed.planAt(t, "11:00")))
 }
 
 func TestPlanLeavesAMarginForATransfer(t *testing.T) {
 	feed := newFeed().addBus("1", "Home,11:05", "Midway,11:15").
 		addBus("2", "Midway,00:00", "Tower,00:10").addRow("frequencies", "2", "11:16:00", "12:00:00", 600)
-	assert.Equal(t, []string{"1 11:05 > 2 11:26"}, summarize(feed.planAt(t, "11:00")))
+	assert.Equal(t, []string{"1 11:05 > 2 11:26"}, summarizeRides(feed.planAt(t, "11:00")))
 }
 
 func TestPlanMakesAtMostTwoTransfers(t *testing.T) {
@@ -93,7 +99,7 @@ func TestPlanMakesAtMostTwoTransfers(t *testing.T) {
 	}
 	threeRides := newChain().addBus("3", "Midway,11:25", "Tower,11:30")
 	fourRides := newChain().addBus("3", "Midway,11:25", "B,11:30").addBus("4", "B,11:35", "Tower,11:40")
-	assert.Equal(t, []string{"1 11:05 > 2 11:15 > 3 11:25"}, summarize(threeRides.planAt(t, "11:00")))
+	assert.Equal(t, []string{"1 11:05 > 2 11:15 > 3 11:25"}, summarizeRides(threeRides.planAt(t, "11:00")))
 	assert.Empty(t, fourRides.planAt(t, "11:00"))
 }
 
@@ -105,7 +111,7 @@ func TestPlanKeepsATransferOnlyIfItBeatsTheDirectLine(t *testing.T) {
 	} {
 		feed := newFeed().addBus("direct", "Home,11:05", "Tower,"+directArrival).
 			addBus("1", "Home,11:05", "Midway,11:15").addBus("2", "Midway,11:20", "Tower,11:30")
-		assert.Equal(t, expected, summarize(feed.planAt(t, "11:00")), directArrival)
+		assert.Equal(t, expected, summarizeRides(feed.planAt(t, "11:00")), directArrival)
 	}
 }
 
@@ -136,7 +142,7 @@ func TestPlanStepFreeAvoidsInaccessibleStopsAndTrips(t *testing.T) {
 		addCalls("T", "Home,11:10", "Tower,11:30").
 		addBus("low floor", "Home,11:15", "Tower,11:35")
 	request := newRequest(t, "2027-01-13 11:00")
-	assert.Equal(t, []string{"from stairs/high floor/low floor 11:05"}, summarize(feed.plan(t, request)))
+	assert.Equal(t, []string{"from stairs/high floor/low floor 11:05"}, summarizeRides(feed.plan(t, request)))
 	request.StepFree = true
-	assert.Equal(t, []string{"low floor 11:15"}, summarize(feed.plan(t, request)))
+	assert.Equal(t, []string{"low floor 11:15"}, summarizeRides(feed.plan(t, request)))
 }

@@ -83,7 +83,7 @@ func (p *Planner) Plan(request Request) ([]Itinerary, error) {
 		return nil, ErrNoService // Otherwise every line with two stops near that point would be a direct line.
 	}
 	query := p.newQuery(request)
-	options, err := query.findOptions(usualWalkMeters)
+	options, err := query.findOptions(defaultWalkMeters)
 	if err == nil && (len(options) == 0 || query.isSlow(options[0])) {
 		options, err = query.findOptions(maxWalkMeters)
 	}
