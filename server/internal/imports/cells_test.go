@@ -1,6 +1,7 @@
 package imports
 
 import (
+	"strings"
 	"testing"
 	"time"
 
@@ -61,6 +62,13 @@ func TestParseDayTypesRejectsPartialDayTypes(t *testing.T) {
 	for _, label := range []string{"", "Day", "Friday", "Mon-Thu", "Mon, Fri", "Weekdays except Friday", "Sat & PH", "School days", "School holidays", "星期一至四", "Sat 2"} {
 		assert.False(t, isDayLabel(label), label)
 	}
+}
+
+func TestOverlongTextIsNotParsed(t *testing.T) {
+	footnoteMarks := strings.Repeat("*", maxParsedBytes)
+
+	assert.False(t, isTime("08:00"+footnoteMarks))
+	assert.False(t, isDayLabel("Weekday"+footnoteMarks))
 }
 
 func TestParseDateReadsDayBeforeMonthUnlessYearIsFirst(t *testing.T) {

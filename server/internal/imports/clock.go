@@ -54,6 +54,9 @@ var periodReplacer = strings.NewReplacer(".", "", " ", "")
 
 // parseTime returns the minutes after midnight of a time such as "08:30", "6:15 p.m." or "下午6:15".
 func parseTime(text string) (int, bool) {
+	if len(text) > maxParsedBytes {
+		return 0, false
+	}
 	text = foldText(text)
 	parts := clockPattern.FindStringSubmatch(text)
 	if parts == nil || barePattern.MatchString(text) {

@@ -73,6 +73,9 @@ func indexWords(wordsBySet map[daySet]string) map[string]daySet {
 // parseDayTypes returns the days of a label such as "Mondays to Saturdays except public holidays".
 // It reports false unless they are whole day types: "Mon-Thu" is not one.
 func parseDayTypes(label string) (daySet, bool) {
+	if len(label) > maxParsedBytes {
+		return 0, false
+	}
 	text := trailingExceptionPattern.ReplaceAllString(labelReplacer.Replace(foldText(label)), " except $1$2")
 	parts := exceptionPattern.Split(text, 2)
 	days, isValid := parseDays(parts[0])

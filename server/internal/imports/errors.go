@@ -17,6 +17,9 @@ const (
 	maxCellCount   = 50_000
 	maxErrorCount  = 50
 	maxValueLength = 100
+	// maxParsedBytes is the longest text that is tried as a time or a day type. Matching a cell of
+	// megabytes would take seconds.
+	maxParsedBytes = 300
 )
 
 // ErrUnzippedTooLarge is returned for an archive that expands to more than MaxUnzippedBytes.
