@@ -688,7 +688,7 @@ components:
         - `last_admin` (409) The only admin who can sign in cannot be removed or demoted.
         - `body_too_large` (413) The JSON body exceeds 256 KiB, or 4 KiB for accounts, navigate and geocode.
         - `file_too_large` (413) The file exceeds 20 MiB (image), 200 MiB (PDF), 2 MiB (import) or 20 MiB unzipped.
-        - `image_too_large` (413) The image exceeds 50 megapixels.
+        - `image_too_large` (413) The image exceeds 50 megapixels, or 65,535 pixels on a side.
         - `unsupported_file_type` (415) The content of the file is not of an accepted type.
         - `account_locked` (423) Five sign-ins failed.
         - `rate_limited` (429) Too many requests from this IP address, or reset attempts for this e-mail address.
@@ -863,7 +863,7 @@ components:
         liftBank: { type: string, minLength: 1, maxLength: 50 }
         routeId: { $ref: '#/components/schemas/Reference' }
     Route:
-      description: Ordered by English title.
+      description: Ordered by English title. A new route may omit steps.
       type: object
       additionalProperties: false
       required: [id, published, updatedAt, title, startLabel, steps]
@@ -877,14 +877,18 @@ components:
     RouteStep:
       type: object
       additionalProperties: false
-      required: [order, text]
+      required: [text]
       properties:
-        order: { type: integer, readOnly: true, description: 'The position in steps, from 1.' }
+        order:
+          type: integer
+          description: >-
+            In a response, the position in steps, from 1. A request's steps are sorted by order if
+            each has one, and otherwise keep their positions.
         text: { $ref: '#/components/schemas/LongText' }
         imageUrl: { $ref: '#/components/schemas/ImageUrl' }
         floorLabel: { type: string, nullable: true, maxLength: 50 }
     ShuttleLine:
-      description: Ordered by English name.
+      description: Ordered by English name. A new line may omit departures.
       type: object
       additionalProperties: false
       required: [id, published, updatedAt, name, fromStop, toStop, departures]

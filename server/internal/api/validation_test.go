@@ -28,7 +28,7 @@ func TestAnInvalidFieldIsNamedAndNothingIsSaved(t *testing.T) {
 		{"routes", "title", apitest.Text("A\x00", ""), "invalid_character", "title.en"},
 		{"routes", "title", "text", "invalid_type", "title"},
 		{"routes", "version", "1", "invalid_type", "version"},
-		{"routes", "steps", nil, "required", "steps"},
+		{"routes", "steps", []any{step, step.With("text", "Go")}, "invalid_type", "steps.1.text"},
 		{"routes", "steps", []any{step, apitest.Object{}}, "required", "steps.1.text.en"},
 		{"routes", "steps", []any{step.With("floorLabel", "\x00")}, "invalid_character", "steps.0.floorLabel"},
 		{"routes", "steps", []any{step.With("imageUrl", "https://example.com/a.jpg")}, "file_not_found", "steps.0.imageUrl"},

@@ -13,14 +13,15 @@ import (
 // dayTypes is the order in which departures are stored.
 var dayTypes = []string{"weekday", "saturday", "sunday_holiday"}
 
-// ShuttleLine is one direction of the shuttle, with its timetable.
+// ShuttleLine is one direction of the shuttle, with its timetable. An update must carry
+// Departures, so that it cannot erase them by omission.
 type ShuttleLine struct {
 	Metadata
 	Name       localized.Text `json:"name" gorm:"embedded;embeddedPrefix:name_"`
 	FromStop   localized.Text `json:"fromStop" gorm:"embedded;embeddedPrefix:from_stop_"`
 	ToStop     localized.Text `json:"toStop" gorm:"embedded;embeddedPrefix:to_stop_"`
 	TenantOnly bool           `json:"tenantOnly"`
-	Departures []Departure    `json:"departures" binding:"required,max=1500,dive" gorm:"serializer:json"`
+	Departures []Departure    `json:"departures" binding:"required_with=Version,max=1500,dive" gorm:"serializer:json"`
 }
 
 // Departure is a time from 00:00 to 27:59 of a service day.
@@ -42,7 +43,7 @@ func (l *ShuttleLine) normalize() {
 			cmp.Compare(a.Time, b.Time),
 		)
 	})
-	l.Departures = slices.Compact(l.Departures)
+	l.Departures = emptyIfNil(slices.Compact(l.Departures))
 }
 
 // Holiday is a date on which the shuttle follows its Sunday timetable.

@@ -23,8 +23,4 @@ func (p *TransportPoint) declareFields(fields *fieldSet) {
 	}
 }
 
-func (p *TransportPoint) normalize() {
-	if p.Lines == nil {
-		p.Lines = []localized.Text{}
-	}
-}
+func (p *TransportPoint) normalize() { p.Lines = emptyIfNil(p.Lines) }

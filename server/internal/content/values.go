@@ -90,3 +90,11 @@ func nilIfBlank[T ~string](value *T) *T {
 	}
 	return value
 }
+
+// emptyIfNil makes an omitted list encode as [] and not as null.
+func emptyIfNil[T any](items []T) []T {
+	if items == nil {
+		return []T{}
+	}
+	return items
+}

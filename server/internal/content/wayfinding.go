@@ -1,7 +1,9 @@
 package content
 
 import (
+	"cmp"
 	"fmt"
+	"slices"
 
 	"gorm.io/gorm"
 
@@ -56,19 +58,20 @@ func (z *LobbyZone) checkRules(tx *gorm.DB) error {
 		*z.LevelFrom, *z.LevelTo, other.Name.En, *other.LevelFrom, *other.LevelTo)
 }
 
-// Route is a sequence of indoor directions.
+// Route is a sequence of indoor directions. An update must carry Steps, so that it cannot erase
+// them by omission.
 type Route struct {
 	Metadata
 	Title           localized.Text `json:"title" gorm:"embedded;embeddedPrefix:title_"`
 	StartLabel      localized.Text `json:"startLabel" gorm:"embedded;embeddedPrefix:start_label_"`
-	Steps           []RouteStep    `json:"steps" binding:"required,max=50,dive" gorm:"serializer:json"`
+	Steps           []RouteStep    `json:"steps" binding:"required_with=Version,max=50,dive" gorm:"serializer:json"`
 	StepFree        bool           `json:"stepFree"`
 	StepFreeRouteID *string        `json:"stepFreeRouteId"`
 }
 
-// RouteStep is one direction of a Route. Order is its position in the route, from 1.
+// RouteStep is one direction of a Route. A stored Order is its position in the route, from 1.
 type RouteStep struct {
-	Order      int            `json:"order"`
+	Order      *int           `json:"order"`
 	Text       localized.Text `json:"text"`
 	ImageURL   *string        `json:"imageUrl"`
 	FloorLabel *string        `json:"floorLabel" binding:"omitnil,max=50,text"`
@@ -84,10 +87,15 @@ func (r *Route) declareFields(fields *fieldSet) {
 	}
 }
 
+// normalize sorts the steps by Order if each has one, and then numbers them.
 func (r *Route) normalize() {
+	r.Steps = emptyIfNil(r.Steps)
+	if !slices.ContainsFunc(r.Steps, func(step RouteStep) bool { return step.Order == nil }) {
+		slices.SortStableFunc(r.Steps, func(a, b RouteStep) int { return cmp.Compare(*a.Order, *b.Order) })
+	}
 	for index := range r.Steps {
 		step := &r.Steps[index]
-		step.Order = index + 1
+		step.Order = new(index + 1)
 		step.FloorLabel = nilIfBlank(step.FloorLabel)
 	}
 }
