@@ -55,6 +55,8 @@ func TestDriveObeysBarriers(t *testing.T) {
 		{[]string{"barrier=gate", "access=no"}, true},
 		{[]string{"barrier=gate", "locked=yes"}, true},
 		{[]string{"barrier=toll_booth"}, false},
+		{[]string{"access=no"}, true},
+		{[]string{"highway=crossing", "access=no"}, false},
 	} {
 		t.Run(strings.Join(test.tags, " "), func(t *testing.T) {
 			layout := extracttest.Draw(600, "A-B-C").AddWays("ABC", road).TagNode('B', test.tags...)

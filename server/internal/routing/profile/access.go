@@ -80,10 +80,12 @@ func isClosedPartTime(tags osm.Tags, conditionalKeys []string) bool {
 func readBarrier(tags osm.Tags, accessKeys []string, blocksByDefault bool) Node {
 	const restrictedBarrierPenaltySeconds = 600
 
+	level := readAccess(tags, accessKeys)
 	if !tags.HasTag("barrier") {
-		return Node{}
+		// On a crossing, access tags describe the way across the street, not the street.
+		return Node{IsBlocked: level == accessDenied && !tags.HasTag("highway") && !tags.HasTag("crossing")}
 	}
-	switch level := readAccess(tags, accessKeys); {
+	switch {
 	case level == accessAllowed:
 		return Node{}
 	case level == accessDenied || blocksByDefault || tags.Find("locked") == "yes":
