@@ -20,19 +20,11 @@ const SHORTCUTS = [
   { screen: 'Publications', icon: 'book-outline', titleKey: 'publications.title' },
 ];
 
-export default function SearchScreen({ navigation }) {
+function Shortcuts({ navigation }) {
   const { t } = useLocale();
-  const [query, setQuery] = useState('');
   const hasContent = useSelector((state) => selectSearchIndex(state).length > 0);
-  const renderResults = (refreshControl) => <SearchResults query={query} refreshControl={refreshControl} />;
-
   return (
-    <ContentScreen
-      title={t('search.title')}
-      contentTypes={SEARCHED_TYPES}
-      toolbar={<SearchField query={query} onChange={setQuery} />}
-      renderList={query.trim() ? renderResults : undefined}
-    >
+    <>
       {hasContent ? (
         <AppText variant="caption">{t('search.hint')}</AppText>
       ) : (
@@ -44,6 +36,23 @@ export default function SearchScreen({ navigation }) {
           <ListRow key={screen} icon={icon} title={t(titleKey)} onPress={() => navigation.navigate(screen)} />
         ))}
       </ListGroup>
+    </>
+  );
+}
+
+export default function SearchScreen({ navigation }) {
+  const { t } = useLocale();
+  const [query, setQuery] = useState('');
+  const renderResults = (refreshControl) => <SearchResults query={query} refreshControl={refreshControl} />;
+
+  return (
+    <ContentScreen
+      title={t('search.title')}
+      contentTypes={SEARCHED_TYPES}
+      toolbar={<SearchField query={query} onChange={setQuery} />}
+      renderList={query.trim() ? renderResults : undefined}
+    >
+      <Shortcuts navigation={navigation} />
     </ContentScreen>
   );
 }

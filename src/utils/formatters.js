@@ -22,11 +22,11 @@ export function formatCalendarDate(date, style, t) {
 export function formatMinutes(totalMinutes, t, width = 'short') {
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
-  const hourText = t(`units.${width}.hours`, { count: hours });
   const minuteText = t(`units.${width}.minutes`, { count: minutes });
   if (hours === 0) {
     return minuteText;
   }
+  const hourText = t(`units.${width}.hours`, { count: hours });
   return minutes === 0 ? hourText : `${hourText} ${minuteText}`;
 }
 

@@ -20,8 +20,8 @@ const TEXT_COLORS = {
   upcoming: 'onSurface',
 };
 
-const DepartureCell = memo(function DepartureCell({ departure, state, minWidth, onPress }) {
-  const { t } = useLocale();
+// `t` is a prop because useLocale would add a store subscription for each of hundreds of cells.
+const DepartureCell = memo(function DepartureCell({ departure, state, minWidth, onPress, t }) {
   const styles = useStyles();
   const time = formatDepartureTime(departure);
   const isOperating = state === 'next' || state === 'upcoming';
@@ -52,6 +52,7 @@ const DepartureCell = memo(function DepartureCell({ departure, state, minWidth, 
  * `getState(departure)` returns `past`, `suspended`, `next` or `upcoming`.
  */
 export default function DepartureGrid({ departures, getState, onPressDeparture }) {
+  const { t } = useLocale();
   const styles = useStyles();
   const { cellWidth, onLayout } = useGridLayout(MIN_CELL_WIDTH, CELL_GAP);
   return (
@@ -63,6 +64,7 @@ export default function DepartureGrid({ departures, getState, onPressDeparture }
           state={getState(departure)}
           minWidth={cellWidth}
           onPress={onPressDeparture}
+          t={t}
         />
       ))}
     </View>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 
@@ -20,12 +20,32 @@ import ReminderSheet from './ReminderSheet';
 import TimetableSheet from './TimetableSheet';
 import TodayDepartures from './TodayDepartures';
 
+const LineActions = memo(function LineActions({ line, isPinnable, onOpenTimetable }) {
+  const { t, localize } = useLocale();
+  return (
+    <View>
+      <Divider />
+      <View style={styles.actions}>
+        <Button
+          variant="text"
+          icon="calendar-outline"
+          label={t('shuttle.fullTimetable')}
+          aria-label={t('shuttle.fullTimetableOf', { line: localize(line.name) })}
+          onPress={onOpenTimetable}
+        />
+        {isPinnable && <PinButton line={line} />}
+      </View>
+    </View>
+  );
+});
+
 export default function LineCard({ line, isPinnable }) {
   const { t, localize } = useLocale();
   const schedule = { line, holidays: useContent('holidays'), notices: useContent('notices') };
   const status = useSelector((state) => getLineStatus(schedule, selectNow(state)), shallowEqual);
   const [requestedDeparture, setRequestedDeparture] = useState(null);
   const [isTimetableOpen, setIsTimetableOpen] = useState(false);
+  const openTimetable = useCallback(() => setIsTimetableOpen(true), []);
   const name = localize(line.name);
   const stops = { from: localize(line.fromStop), to: localize(line.toStop) };
 
@@ -58,19 +78,7 @@ export default function LineCard({ line, isPinnable }) {
         <InactiveLine status={status} />
       )}
       <LineReminders lineId={line.id} dayStart={status.dayStart} />
-      <View>
-        <Divider />
-        <View style={styles.actions}>
-          <Button
-            variant="text"
-            icon="calendar-outline"
-            label={t('shuttle.fullTimetable')}
-            aria-label={t('shuttle.fullTimetableOf', { line: name })}
-            onPress={() => setIsTimetableOpen(true)}
-          />
-          {isPinnable && <PinButton line={line} />}
-        </View>
-      </View>
+      <LineActions line={line} isPinnable={isPinnable} onOpenTimetable={openTimetable} />
       {isTimetableOpen && (
         <TimetableSheet
           schedule={schedule}
