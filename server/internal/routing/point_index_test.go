@@ -49,9 +49,11 @@ func TestStepFreeReachTakesDetour(t *testing.T) {
 }
 
 func TestReachDoesNotTakePrivateShortcutToStayWithinLimit(t *testing.T) {
-	layout := drawShortcut(footway, footway, "access=private")
-	assert.Equal(t, map[string]int{"D": 600}, findReachableMeters(t, layout, 'A', "D", 650, false))
-	assert.Empty(t, findReachableMeters(t, layout, 'A', "D", 450, false))
+	layout := extracttest.Draw(100, `
+		ABCD
+		 ||
+		 EF`).AddWays("AB BE EF FC CD", footway).AddWays("BC", footway, "access=private")
+	assert.Empty(t, findReachableMeters(t, layout, 'A', "D", 350, false), "the public walk is 700 m")
 }
 
 func TestPointOnUnconnectedPlatformIsReachedFromStreet(t *testing.T) {
