@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import ComingSoon from '../components/ComingSoon';
 import ContentScreen from '../components/ContentScreen';
@@ -8,7 +7,6 @@ import IssueCard from '../components/publications/IssueCard';
 import Unavailable from '../components/Unavailable';
 import { useLocale } from '../hooks/useLocale';
 import { PUBLICATION_CONTENT_TYPES, usePeriodicals } from '../hooks/usePublications';
-import { selectOldestFetchTime } from '../store/contentSlice';
 import { layout } from '../styles/layout';
 import { spacing } from '../styles/metrics';
 
@@ -23,8 +21,7 @@ function renderEntry({ item }) {
 export default function IssueListScreen({ route }) {
   const { t, localize } = useLocale();
   const periodical = usePeriodicals().find(({ id }) => id === route.params.periodicalId);
-  const hasFetched = useSelector((state) => selectOldestFetchTime(state, ['periodicals']) !== null);
-  const EmptyList = hasFetched && !periodical ? Unavailable : ComingSoon;
+  const EmptyList = periodical ? ComingSoon : Unavailable;
   return (
     <ContentScreen
       title={periodical ? localize(periodical.title) : t('publications.title')}

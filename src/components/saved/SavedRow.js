@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
+import { useSelector } from 'react-redux';
 
 import { TRANSPORT_ICONS } from '../../config/icons';
 import { useContentRecord } from '../../hooks/useContent';
 import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
+import { selectOldestFetchTime } from '../../store/contentSlice';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/metrics';
 import { joinDetails } from '../../utils/formatters';
@@ -14,13 +16,13 @@ import Card from '../Card';
 import IconButton from '../IconButton';
 import ListRow from '../ListRow';
 
-function describeItem(item, record, { t, localize }) {
+function describeItem(item, record, hasCache, { t, localize }) {
   if (!record) {
     return {
       icon: 'alert-circle-outline',
       tone: 'neutral',
       title: localize(item.title),
-      subtitle: t('common.unavailable'),
+      subtitle: t(hasCache ? 'common.unavailable' : 'common.noConnection'),
     };
   }
   if (item.refType === 'route') {
@@ -47,8 +49,10 @@ export default function SavedRow({ item, isFirst, isLast, isReordering, onMove, 
   const isDragged = useIsActive();
   const isTextLarge = useIsTextLarge();
   const isRoute = item.refType === 'route';
-  const record = useContentRecord(isRoute ? 'routes' : 'transport-points', item.refId);
-  const description = describeItem(item, record, locale);
+  const contentType = isRoute ? 'routes' : 'transport-points';
+  const record = useContentRecord(contentType, item.refId);
+  const hasCache = useSelector((state) => selectOldestFetchTime(state, [contentType]) !== null);
+  const description = describeItem(item, record, hasCache, locale);
   const name = description.title;
 
   function openItem() {
