@@ -2,9 +2,8 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { clockTicked, foregroundChanged, networkChanged, selectIsForeground } from '../store/deviceSlice';
+import { MINUTE_MS } from '../utils/serviceDays';
 import { useServices } from './useServices';
-
-const MINUTE_MS = 60_000;
 
 /** Copies the clock, the network state and the foreground state into the store. */
 export function useDeviceSync() {

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
-import { selectNow } from '../store/deviceSlice';
+import { selectHasReadFailed, selectNow } from '../store/deviceSlice';
 import {
   reconcileReminders,
   reminderRemoved,
@@ -54,6 +54,7 @@ function useNotificationScheduling() {
   const dispatch = useDispatch();
   const showToast = useToast();
   const reminders = useSelector(selectReminders);
+  const hasReadFailed = useSelector(selectHasReadFailed);
   const lastUpdate = useRef(Promise.resolve());
 
   useEffect(() => {
@@ -71,12 +72,15 @@ function useNotificationScheduling() {
     async function updateNotifications() {
       const pendingReminders = reminders.filter((reminder) => getAlertTime(reminder) > clock.getTime());
       await Promise.all(pendingReminders.map(scheduleNotification));
-      await cancelObsoleteNotifications(notifications, reminders);
+      // After a failed read, a notification with no reminder may belong to a stored one.
+      if (!hasReadFailed) {
+        await cancelObsoleteNotifications(notifications, reminders);
+      }
     }
 
     // Updates run in sequence, so that a slow one cannot schedule what a later one has cancelled.
     lastUpdate.current = lastUpdate.current.then(updateNotifications).catch(crashReporter.reportError);
-  }, [reminders, locale, clock, crashReporter, notifications, dispatch, showToast]);
+  }, [reminders, hasReadFailed, locale, clock, crashReporter, notifications, dispatch, showToast]);
 }
 
 /** Keeps the stored reminders true to the published content, and the phone's notifications equal to them. */

@@ -1,20 +1,24 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useSelector } from 'react-redux';
 
-import { selectHasStorageFailed } from '../store/deviceSlice';
+import { selectHasReadFailed, selectHasWriteFailed } from '../store/deviceSlice';
 import { useLocale } from './useLocale';
 import { useToast } from './useToast';
 
-/** Tells the user, once a launch, that a write to the device store failed. */
-export function useStorageWarning() {
+function useWarning(isActive, messageKey) {
   const { t } = useLocale();
   const showToast = useToast();
-  const hasStorageFailed = useSelector(selectHasStorageFailed);
-  const showWarning = useEffectEvent(() => showToast({ message: t('common.storageFull') }));
+  const showWarning = useEffectEvent(() => showToast({ message: t(messageKey) }));
 
   useEffect(() => {
-    if (hasStorageFailed) {
+    if (isActive) {
       showWarning();
     }
-  }, [hasStorageFailed]);
+  }, [isActive]);
+}
+
+/** Tells the user, once a launch, that a read from or a write to the device store failed. */
+export function useStorageWarning() {
+  useWarning(useSelector(selectHasReadFailed), 'common.storageUnreadable');
+  useWarning(useSelector(selectHasWriteFailed), 'common.storageFull');
 }

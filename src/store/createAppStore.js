@@ -5,9 +5,10 @@ import { CONTENT_TYPES } from '../config/contentSchemas';
 import { editorApi } from '../services/editor/editorApi';
 import { chooseLanguage } from '../utils/language';
 import { contentRequestsReducer, createContentCacheReducer, createContentCacheSchema } from './contentSlice';
-import { createDeviceState, deviceReducer, storageWriteFailed } from './deviceSlice';
+import { createDeviceState, deviceReducer, storageReadFailed, storageWriteFailed } from './deviceSlice';
 import { downloadsReducer, downloadsSchema, transfersReducer } from './downloadsSlice';
 import { editorSessionReducer } from './editorSessionSlice';
+import { guardStorage } from './guardStorage';
 import { journeyReducer, journeySchema } from './journeySlice';
 import { persistSlice } from './persistSlice';
 import { savedItemsReducer, savedItemsSchema } from './savedItemsSlice';
@@ -29,11 +30,14 @@ function createContentReducer(persistence) {
 }
 
 export function createAppStore(services) {
-  const persistence = { storage: services.storage, onWriteError: () => store.dispatch(storageWriteFailed()) };
+  const onWriteError = () => store.dispatch(storageWriteFailed());
+  const guardedStorage = guardStorage(services.storage, () => store.dispatch(storageReadFailed()));
+  const persistence = { storage: guardedStorage, onWriteError };
   const settingsReducer = createSettingsReducer(chooseLanguage(services.deviceLanguageTag));
   const store = configureStore({
     reducer: {
-      content: createContentReducer(persistence),
+      // Content can be fetched again, so an unreadable value is replaced and needs no guard.
+      content: createContentReducer({ storage: services.storage, onWriteError }),
       contentRequests: contentRequestsReducer,
       device: deviceReducer,
       downloads: persistSlice(persistence, 'downloads', downloadsReducer, downloadsSchema),

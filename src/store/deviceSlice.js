@@ -1,7 +1,14 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 export function createDeviceState(now) {
-  return { now, isOnline: true, isMetered: false, isForeground: true, hasStorageFailed: false };
+  return {
+    now,
+    isOnline: true,
+    isMetered: false,
+    isForeground: true,
+    hasReadFailed: false,
+    hasWriteFailed: false,
+  };
 }
 
 const deviceSlice = createSlice({
@@ -18,8 +25,11 @@ const deviceSlice = createSlice({
     foregroundChanged(state, { payload: isForeground }) {
       state.isForeground = isForeground;
     },
+    storageReadFailed(state) {
+      state.hasReadFailed = true;
+    },
     storageWriteFailed(state) {
-      state.hasStorageFailed = true;
+      state.hasWriteFailed = true;
     },
   },
   selectors: {
@@ -28,11 +38,20 @@ const deviceSlice = createSlice({
     selectIsOnline: (state) => state.isOnline,
     selectIsMetered: (state) => state.isMetered,
     selectIsForeground: (state) => state.isForeground,
-    selectHasStorageFailed: (state) => state.hasStorageFailed,
+    /** True if the user's stored records may be missing from the state for this launch. */
+    selectHasReadFailed: (state) => state.hasReadFailed,
+    selectHasWriteFailed: (state) => state.hasWriteFailed,
   },
 });
 
 export const deviceReducer = deviceSlice.reducer;
-export const { clockTicked, networkChanged, foregroundChanged, storageWriteFailed } = deviceSlice.actions;
-export const { selectNow, selectIsOnline, selectIsMetered, selectIsForeground, selectHasStorageFailed } =
-  deviceSlice.selectors;
+export const { clockTicked, networkChanged, foregroundChanged, storageReadFailed, storageWriteFailed } =
+  deviceSlice.actions;
+export const {
+  selectNow,
+  selectIsOnline,
+  selectIsMetered,
+  selectIsForeground,
+  selectHasReadFailed,
+  selectHasWriteFailed,
+} = deviceSlice.selectors;

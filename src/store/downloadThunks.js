@@ -2,6 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 
 import { downloadFile } from '../services/downloadFile';
 import { refreshContent, selectContentItems } from './contentSlice';
+import { selectHasReadFailed } from './deviceSlice';
 import {
   downloadAdded,
   downloadRemoved,
@@ -91,6 +92,9 @@ export function clearDownloads() {
 /** Deletes each file that has no record, such as a partial one, and each record that has no file. */
 export function reconcileDownloads() {
   return async (dispatch, getState, { fileStore }) => {
+    if (selectHasReadFailed(getState())) {
+      return;
+    }
     const downloads = Object.values(selectDownloads(getState()));
     const fileNames = await fileStore.listNames();
     downloads

@@ -21,6 +21,7 @@ export default {
   restart: 'Start again',
   retry: 'Retry',
   storageFull: 'Your phone is out of space, so changes won’t be kept after you close the app.',
+  storageUnreadable: 'Your saved data could not be loaded. Close the app and open it again.',
   takeMeThere: 'Take me there',
   unavailable: 'No longer available',
   undo: 'Undo',

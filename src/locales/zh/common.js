@@ -21,6 +21,7 @@ export default {
   restart: '重新開始',
   retry: '重試',
   storageFull: '手機儲存空間不足，關閉應用程式後將不會保留變更。',
+  storageUnreadable: '未能載入已儲存的資料，請關閉應用程式後重新開啟。',
   takeMeThere: '帶我前往',
   unavailable: '已不再提供',
   undo: '復原',
