@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { subscribeToLiveUpdates } from '../services/liveUpdates';
 import { refreshContent, refreshStaleContent } from '../store/contentSlice';
-import { selectIsForeground, selectIsOnline, selectNow } from '../store/deviceSlice';
+import { selectIsForeground, selectIsMetered, selectIsOnline, selectNow } from '../store/deviceSlice';
 import { useServices } from './useServices';
 
 /** Keeps the content cache current while the app is online and in the foreground. */
@@ -11,6 +11,7 @@ export function useContentSync() {
   const services = useServices();
   const dispatch = useDispatch();
   const now = useSelector(selectNow);
+  const isMetered = useSelector(selectIsMetered);
   const isActive = useSelector((state) => selectIsOnline(state) && selectIsForeground(state));
 
   useEffect(() => {
@@ -28,5 +29,6 @@ export function useContentSync() {
       onConnect: () => dispatch(refreshContent()),
       onChange: (changedTypes) => dispatch(refreshContent(changedTypes)),
     });
-  }, [isActive, services, dispatch]);
+    // A change between Wi-Fi and mobile data, which changes isMetered, ends a connection with no close event.
+  }, [isActive, isMetered, services, dispatch]);
 }

@@ -47,3 +47,30 @@ test.each(['not JSON', '{"changedTypes":["future-type"]}'])(
     expect(app.server.requests).toEqual([]);
   },
 );
+
+test('a socket that is silent for five minutes is replaced', async () => {
+  const app = await launchApp();
+  const silentSocket = app.getSocket();
+
+  await advanceTime(5 * 60_000);
+
+  expect(silentSocket.close).toHaveBeenCalled();
+  expect(app.services.createWebSocket).toHaveBeenCalledTimes(2);
+});
+
+test('a change from Wi-Fi to mobile data replaces the socket', async () => {
+  const app = await launchApp();
+
+  act(() => app.services.network.emit({ isOnline: true, isMetered: true }));
+
+  expect(app.services.createWebSocket).toHaveBeenCalledTimes(2);
+});
+
+test('a socket whose handshake completes in the background is closed again', async () => {
+  const app = await launchApp();
+  await app.enterBackground();
+
+  app.getSocket().onopen();
+
+  expect(app.getSocket().close).toHaveBeenCalledTimes(2);
+});
