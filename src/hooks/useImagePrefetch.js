@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
 
 import { createItemSelectors } from '../store/contentSlice';
-import { selectIsForeground, selectIsOnline } from '../store/deviceSlice';
+import { selectIsForeground, selectIsOnline, selectNow } from '../store/deviceSlice';
 import { useServices } from './useServices';
 
 const selectImagePaths = createSelector(
@@ -19,15 +19,27 @@ const selectImagePaths = createSelector(
   },
 );
 
-/** Stores content images ahead of need, because the car park and the lifts have no signal. */
+/**
+ * Stores content images ahead of need, because the car park and the lifts have no signal.
+ * A failed image is retried each minute. A stored one is not requested again, because Android decodes it each time.
+ */
 export function useImagePrefetch() {
   const { apiUrl, imageCache } = useServices();
   const imagePaths = useSelector(selectImagePaths);
+  const now = useSelector(selectNow);
   const isActive = useSelector((state) => selectIsOnline(state) && selectIsForeground(state));
+  const requestedPaths = useRef(new Set());
 
   useEffect(() => {
-    if (isActive && imagePaths.length > 0) {
-      imageCache.prefetch(imagePaths.map((path) => apiUrl + path));
+    async function prefetchImage(path) {
+      requestedPaths.current.add(path);
+      if (!(await imageCache.prefetch(apiUrl + path))) {
+        requestedPaths.current.delete(path);
+      }
     }
-  }, [isActive, imagePaths, apiUrl, imageCache]);
+
+    if (isActive) {
+      imagePaths.filter((path) => !requestedPaths.current.has(path)).forEach(prefetchImage);
+    }
+  }, [isActive, imagePaths, now, apiUrl, imageCache]);
 }

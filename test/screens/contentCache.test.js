@@ -123,10 +123,32 @@ test('a full device store leaves the app running on fetched content, with a warn
   expect(screen.getByText('Jade Terrace')).toBeVisible();
 });
 
-test('route images are fetched before their route is opened', async () => {
-  const { services } = await launchApp();
+describe('a route image', () => {
+  const IMAGE_URL = `${TEST_API_URL}/files/route-valet-1.jpg`;
+  const countRequests = ({ prefetch }) => prefetch.mock.calls.filter(([url]) => url === IMAGE_URL).length;
 
-  expect(services.imageCache.prefetch).toHaveBeenLastCalledWith(
-    expect.arrayContaining([`${TEST_API_URL}/files/route-valet-1.jpg`]),
-  );
+  test('is fetched before its route is opened', async () => {
+    const { services } = await launchApp();
+
+    expect(countRequests(services.imageCache)).toBe(1);
+  });
+
+  test('is not fetched again once it is stored', async () => {
+    const app = await launchApp();
+
+    await app.enterBackground();
+    await app.enterForeground();
+
+    expect(countRequests(app.services.imageCache)).toBe(1);
+  });
+
+  test('is fetched again a minute after a failure', async () => {
+    const imageCache = { prefetch: jest.fn(async () => false) };
+    await launchApp({ services: { imageCache } });
+    imageCache.prefetch.mockClear();
+
+    await advanceTime(60_000);
+
+    expect(countRequests(imageCache)).toBe(1);
+  });
 });

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 
 export const imageCache = {
-  /** Stores the images on disk, skipping those already there. Resolves to false if one fails. */
-  prefetch: (urls) => Image.prefetch(urls, 'disk'),
+  /** Stores the image on disk, with no download if it is already there. Resolves to whether it is stored. */
+  prefetch: (url) => Image.prefetch(url, 'disk').catch(() => false),
 };

@@ -13,7 +13,7 @@ import { links } from './links';
 import { createSystemUi } from './systemUi';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn() }));
-jest.mock('expo-image', () => ({ Image: { prefetch: jest.fn() } }));
+jest.mock('expo-image', () => ({ Image: { prefetch: jest.fn(async () => true) } }));
 jest.mock('expo-keep-awake', () => ({ deactivateKeepAwake: jest.fn() }));
 jest.mock('expo-linking', () => ({ addEventListener: jest.fn() }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
@@ -45,9 +45,9 @@ test('releasing a wake lock that is already gone does not reject', async () => {
 });
 
 test('images are prefetched to disk, not to memory', () => {
-  imageCache.prefetch(['https://ascent.test/files/step.jpg']);
+  imageCache.prefetch('https://ascent.test/files/step.jpg');
 
-  expect(Image.prefetch).toHaveBeenCalledWith(['https://ascent.test/files/step.jpg'], 'disk');
+  expect(Image.prefetch).toHaveBeenCalledWith('https://ascent.test/files/step.jpg', 'disk');
 });
 
 test('a link listener receives the URL', () => {
