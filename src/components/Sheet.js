@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsScreenCovered } from '../hooks/useIsScreenCovered';
 import { useLocale } from '../hooks/useLocale';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { layout } from '../styles/layout';
@@ -18,8 +19,11 @@ export default function Sheet({ title, onClose, footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  // A modal is above every screen, so it would hide one that a link or a notification opens.
+  const isScreenCovered = useIsScreenCovered();
   return (
     <Modal
+      visible={!isScreenCovered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

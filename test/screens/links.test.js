@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { TEST_API_URL } from '../support/createTestServices';
-import { launchApp, pressControl } from '../support/launchApp';
+import { launchConsole, pressControls } from '../support/editorConsole';
+import { launchApp, pressControl, typeText } from '../support/launchApp';
 
 test.each([
   ['levels/55', 'Mid Zone Lobby'],
@@ -58,4 +59,37 @@ test('a link opened offline before the first fetch does not claim that the route
   await launchApp({ path: 'guide/routes/route-low', isOnline: false });
 
   expect(screen.getByText('Information coming soon')).toBeVisible();
+});
+
+test('an open sheet does not hide the screen that a link opens', async () => {
+  const app = await launchApp({ path: 'guide/levels/55' });
+  await pressControl('Share with a guest');
+
+  await app.openLink('ascent://shuttle');
+
+  expect(screen.queryByText('Send link', { includeHiddenElements: true })).not.toBeOnTheScreen();
+});
+
+test('an open sheet returns with its screen', async () => {
+  const app = await launchApp({ path: 'guide/levels/55' });
+  await pressControl('Share with a guest');
+  await app.openLink('ascent://shuttle');
+
+  await pressControl('Go back');
+
+  expect(screen.getByText('Send link')).toBeVisible();
+});
+
+test.each([
+  ['ascent://shuttle', 'Go back'],
+  ['ascent://guide/unknown', 'Keep editing'],
+])('a changed editor form survives the link %s', async (link, returnButtonName) => {
+  const app = await launchConsole();
+  await pressControls(/^Lobby zones/, /^Mid Zone Lobby/);
+  await typeText('Lift bank', 'M2');
+
+  await app.openLink(link);
+  await pressControls(returnButtonName);
+
+  expect(screen.getByLabelText('Lift bank')).toHaveDisplayValue('M2');
 });
