@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { reminderSet, selectReminders } from '../store/shuttleSlice';
 import { formatDepartureTime } from '../utils/departureText';
+import { getAlertTime } from '../utils/reminders';
 import { useAnnouncement } from './useAnnouncement';
 import { useLocale } from './useLocale';
 import { useServices } from './useServices';
@@ -14,7 +15,7 @@ const MAX_REMINDER_COUNT = 64;
 /** Stores a reminder once notifications are allowed, then calls `onSet`. */
 export function useReminderRequest(onSet) {
   const { t } = useLocale();
-  const { haptics, notifications } = useServices();
+  const { clock, haptics, notifications } = useServices();
   const dispatch = useDispatch();
   const showToast = useToast();
   const reminderCount = useSelector((state) => selectReminders(state).length);
@@ -31,12 +32,19 @@ export function useReminderRequest(onSet) {
       .requestPermission(t('shuttle.reminder.channelName'))
       .catch(() => false);
     setIsDenied(!isAllowed);
-    if (isAllowed) {
-      dispatch(reminderSet(reminder));
-      haptics.signalSuccess();
-      showToast({ message: t('shuttle.reminder.set', { time: formatDepartureTime(reminder.departure) }) });
-      onSet();
+    if (!isAllowed) {
+      return;
     }
+    const time = formatDepartureTime(reminder.departure);
+    // The permission prompt can stay open past the alert time.
+    if (getAlertTime(reminder) <= clock.getTime()) {
+      setErrorMessage(t('shuttle.reminder.failed', { time }));
+      return;
+    }
+    dispatch(reminderSet(reminder));
+    haptics.signalSuccess();
+    showToast({ message: t('shuttle.reminder.set', { time }) });
+    onSet();
   }
 
   return { requestReminder, isDenied, errorMessage };

@@ -64,6 +64,18 @@ describe('setting a reminder', () => {
     expect(listAlertTimes(app)).toEqual([parseHongKongTime('2027-01-11 09:20')]);
   });
 
+  test('fails when the alert time passes during the permission prompt', async () => {
+    const notifications = createFakeNotifications();
+    notifications.requestPermission.mockImplementation(
+      () => new Promise((resolve) => setTimeout(resolve, MINUTE_MS, true)),
+    );
+    await launchWithReminder({ now: '2027-01-11T08:19:30+08:00', services: { notifications } });
+
+    await advanceTime(MINUTE_MS);
+
+    expect(screen.getByText(/could not be set/)).toBeOnTheScreen();
+  });
+
   test('replaces an earlier reminder for the same departure', async () => {
     const app = await launchWithReminder();
     await openReminderForm();
