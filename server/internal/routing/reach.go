@@ -26,19 +26,23 @@ func (r *Router) exploreStreets(position snap, collector *reachCollector) {
 
 	workspace := r.startSearch(r.listLinks(terminals, forward), forward)
 	defer r.searches.Put(workspace)
-	lengths := map[vertexID]walkLength{}
+	if workspace.lengths == nil {
+		workspace.lengths = make([]walkLength, r.graph.vertexCount)
+	}
 	for vertex := range workspace.settleVertices() {
 		label := workspace.labels[vertex]
-		length, meters := lengths[label.neighbor], r.streets.segment(label.edge).meters
+		length, meters := offStreet, r.streets.segment(label.edge).meters
 		if label.neighbor == noVertex {
-			length, meters = offStreet, meters-findOffset(terminals, label.edge)
+			meters -= findOffset(terminals, label.edge)
+		} else {
+			length = workspace.lengths[label.neighbor]
 		}
 		length = length.extend(meters, r.streets.way(label.edge).SecondsPerMeter)
 		length.seconds += label.delaySeconds
 		if length.meters > collector.limitMeters {
 			return
 		}
-		lengths[vertex] = length
+		workspace.lengths[vertex] = length
 		workspace.expand(vertex)
 		for _, next := range r.graph.listArcs(vertex, forward) {
 			collector.passArc(next, candidateReach{cost: label.cost, length: length})

@@ -21,6 +21,8 @@ type search struct {
 	labels  []arc
 	reached []vertexID
 	queue   priorityQueue
+	// lengths holds the walk to each settled vertex. Only exploreStreets allocates and uses it.
+	lengths []walkLength
 }
 
 func newSearch(searchGraph *graph) *search {

@@ -111,9 +111,10 @@ func (n *footpathNetwork) appendFootpaths(footpaths []footpath, exit link, reach
 }
 
 // keepFastest reduces footpaths to the fastest for each stop, in the order of the stops.
+// Ties go to the first access point, so that the result does not depend on the order of footpaths.
 func keepFastest(footpaths []footpath) []footpath {
 	slices.SortFunc(footpaths, func(a, b footpath) int {
-		return cmp.Or(cmp.Compare(a.stop, b.stop), cmp.Compare(a.seconds, b.seconds))
+		return cmp.Or(cmp.Compare(a.stop, b.stop), cmp.Compare(a.seconds, b.seconds), cmp.Compare(a.entry, b.entry), cmp.Compare(a.exit, b.exit))
 	})
 	return slices.CompactFunc(footpaths, func(a, b footpath) bool { return a.stop == b.stop })
 }

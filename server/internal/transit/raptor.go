@@ -99,6 +99,9 @@ func (r *raptor) relaxTransfers() {
 
 // collectPatterns returns the patterns that serve a marked stop, sets their firstPosition and clears the marks.
 func (r *raptor) collectPatterns() []int32 {
+	if r.round == maxRides-1 {
+		return r.collectEgressPatterns()
+	}
 	var patterns []int32
 	for _, stop := range r.markedStops {
 		for _, visit := range r.timetable.stops[stop].visits {
@@ -109,6 +112,21 @@ func (r *raptor) collectPatterns() []int32 {
 		}
 	}
 	r.markedStops = r.markedStops[:0]
+	return patterns
+}
+
+// collectEgressPatterns serves the last round, in which only a pattern that serves an egress stop can end
+// the trip. These are far fewer than the patterns of the marked stops.
+func (r *raptor) collectEgressPatterns() []int32 {
+	var patterns []int32
+	for _, path := range r.egress {
+		for _, visit := range r.timetable.stops[path.stop].visits {
+			if r.firstPosition[visit.pattern] == unreached {
+				patterns = append(patterns, visit.pattern)
+				r.firstPosition[visit.pattern] = 0
+			}
+		}
+	}
 	return patterns
 }
 
