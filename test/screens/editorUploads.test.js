@@ -124,3 +124,41 @@ test('a picker that fails says that the file could not be opened', async () => {
 
   expect(screen.getByText('That file could not be opened. Choose another.')).toBeOnTheScreen();
 });
+
+test('leaving an otherwise unchanged form during an upload asks first', async () => {
+  const { getConfig } = await launchWithPendingUpload();
+  await replacePdf();
+
+  await pressControls('Go back', 'Keep editing');
+
+  expect(getConfig().signal.aborted).toBe(false);
+});
+
+test('leaving after a cancelled upload does not ask', async () => {
+  await launchWithPendingUpload();
+  await replacePdf();
+
+  await pressControls('Cancel the upload', 'Go back');
+
+  expect(screen.getByRole('heading', { name: 'Issues' })).toBeOnTheScreen();
+});
+
+test('a form is not saved while the picker is still fetching its file', async () => {
+  const { services } = await launchConsole();
+  services.filePicker.pickFile.mockReturnValue(new Promise(() => {}));
+  await replacePdf();
+
+  await pressControls('Save changes');
+
+  expect(screen.getByText(/^Wait for the upload/)).toBeOnTheScreen();
+});
+
+test('the display stays on until an upload ends', async () => {
+  const { services, finishUpload } = await launchWithPendingUpload();
+  await replacePdf();
+  expect(services.keepAwake.activate).toHaveBeenCalledTimes(1);
+
+  await finishUpload();
+
+  expect(services.keepAwake.deactivate).toHaveBeenCalledTimes(1);
+});

@@ -3,12 +3,14 @@ import { useController, useFormContext } from 'react-hook-form';
 
 import { useLocale } from '../useLocale';
 import { useFileUpload } from './useFileUpload';
+import { usePendingInput } from './usePendingInput';
 
 /** Binds the URL of an uploaded file of `kind` to the form field `name`, which is invalid during an upload. */
 export function useFileField(name, kind, isRequired) {
   const { t } = useLocale();
   const { trigger } = useFormContext();
   const upload = useFileUpload(kind);
+  usePendingInput(upload.isUploading);
 
   function validateFile(url) {
     if (upload.isUploading) {

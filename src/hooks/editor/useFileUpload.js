@@ -3,6 +3,7 @@ import { useDispatch } from 'react-redux';
 
 import { uploadFile } from '../../services/editor/uploadsApi';
 import { describeUploadError } from '../../utils/editor/errorMessages';
+import { useKeepAwake } from '../useKeepAwake';
 import { useLocale } from '../useLocale';
 import { useServices } from '../useServices';
 
@@ -17,21 +18,22 @@ export function useFileUpload(kind) {
   const controllerRef = useRef(null);
   const [progress, setProgress] = useState(null);
   const [error, setError] = useState(null);
+  const isUploading = progress !== null;
+  // Auto-lock suspends the app, which ends the transfer.
+  useKeepAwake(isUploading);
 
   const cancelUpload = () => controllerRef.current?.abort();
   useEffect(() => cancelUpload, []);
 
   async function runUpload(getFile) {
+    const controller = new AbortController();
+    controllerRef.current = controller;
     setError(null);
+    // A picker closes before it has downloaded a file from the cloud, so the upload starts with the picker.
+    setProgress(0);
     try {
       const file = await getFile();
-      controllerRef.current = new AbortController();
-      return (
-        file &&
-        (await dispatch(
-          uploadFile(kind, file, { controller: controllerRef.current, onProgress: setProgress }),
-        ))
-      );
+      return file && (await dispatch(uploadFile(kind, file, { controller, onProgress: setProgress })));
     } catch (uploadError) {
       setError(uploadError.code === 'cancelled' ? null : uploadError);
       return null;
@@ -42,7 +44,7 @@ export function useFileUpload(kind) {
 
   return {
     progress,
-    isUploading: progress !== null,
+    isUploading,
     errorMessage: error && describeUploadError(error, kind, t),
     resetUpload() {
       cancelUpload();

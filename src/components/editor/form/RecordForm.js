@@ -1,7 +1,8 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { PendingInputContext } from '../../../hooks/editor/usePendingInput';
 import { useRecordSave } from '../../../hooks/editor/useRecordSave';
 import { useUnsavedChangesGuard } from '../../../hooks/editor/useUnsavedChangesGuard';
 import { useLocale } from '../../../hooks/useLocale';
@@ -25,7 +26,9 @@ export default function RecordForm({ contentType, record }) {
   const showToast = useToast();
   const form = useForm({ defaultValues: record });
   const { isDirty, defaultValues: savedRecord } = form.formState;
-  const closeScreen = useUnsavedChangesGuard(isDirty);
+  const [pendingInputCount, setPendingInputCount] = useState(0);
+  const hasChanges = isDirty || pendingInputCount > 0;
+  const closeScreen = useUnsavedChangesGuard(hasChanges);
   const Fields = FIELDS_BY_TYPE[contentType];
 
   function closeWithMessage(messageKey) {
@@ -40,10 +43,10 @@ export default function RecordForm({ contentType, record }) {
 
   // A restore from the history changes the record under the open form. Unsaved edits meet it as a conflict.
   useEffect(() => {
-    if (!isDirty && record.version > savedRecord.version) {
+    if (!hasChanges && record.version > savedRecord.version) {
       form.reset(record);
     }
-  }, [form, isDirty, record, savedRecord.version]);
+  }, [form, hasChanges, record, savedRecord.version]);
 
   return (
     <FormProvider {...form}>
@@ -64,7 +67,9 @@ export default function RecordForm({ contentType, record }) {
         }
       >
         <ScrollBody keyboardDismissMode="interactive">
-          <Fields />
+          <PendingInputContext value={setPendingInputCount}>
+            <Fields />
+          </PendingInputContext>
           <SwitchField
             name="published"
             hint={t('editor.hints.published')}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useFileUpload } from '../../../hooks/editor/useFileUpload';
+import { usePendingInput } from '../../../hooks/editor/usePendingInput';
 import { useLocale } from '../../../hooks/useLocale';
 import AppText from '../../AppText';
 import Button from '../../Button';
@@ -20,6 +21,7 @@ export default function TimetableImport({ onImport }) {
   const [pastedText, setPastedText] = useState('');
   const [preview, setPreview] = useState(null);
   const departures = preview?.errors.length === 0 ? preview.departures : null;
+  usePendingInput(pastedText.trim() !== '');
   const previewFile = async () => setPreview(await upload.uploadPickedFile());
 
   async function previewText() {
@@ -82,6 +84,7 @@ export default function TimetableImport({ onImport }) {
               value={pastedText}
               onChangeText={setPastedText}
               autoCorrect={false}
+              hasMaxHeight
               multiline
             />
           )}

@@ -1,5 +1,6 @@
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
+import { usePendingInput } from '../../../hooks/editor/usePendingInput';
 import { useLocale } from '../../../hooks/useLocale';
 import { parseTimeList } from '../../../utils/editor/timetableTimes';
 import TextField from '../inputs/TextField';
@@ -10,7 +11,9 @@ import { TIME_INPUT_PROPS } from './timeInputProps';
 export default function TypeTimesSheet({ isOpen, existingTimes, onAdd, ...sheetProps }) {
   const { t } = useLocale();
   const form = useForm({ defaultValues: { text: '' } });
-  const { times = [] } = parseTimeList(useWatch({ control: form.control, name: 'text' }), existingTimes);
+  const typedText = useWatch({ control: form.control, name: 'text' });
+  const { times = [] } = parseTimeList(typedText, existingTimes);
+  usePendingInput(typedText.trim() !== '');
 
   function validateTimes(text) {
     const { invalidText } = parseTimeList(text, existingTimes);
