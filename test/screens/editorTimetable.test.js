@@ -108,3 +108,25 @@ test('pasted cells with an error stay in place to be corrected', async () => {
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Cells')).toHaveDisplayValue('Central\tTower');
 });
+
+test.each([
+  ['Type times', 'Times'],
+  ['Paste cells', 'Cells'],
+])('leaving with unused text in "%s" asks first', async (buttonName, inputLabel) => {
+  await openLine();
+  await pressControls(buttonName);
+  await typeText(inputLabel, '09:00');
+
+  await pressControls('Close', 'Go back');
+
+  expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+});
+
+test('a range after midnight ends the selected day, as typed times do', async () => {
+  const { listSavedTimes } = await openLine();
+
+  await fillRange('00:15', '00:30');
+  await pressControls('Save changes');
+
+  expect(listSavedTimes('weekday')).toEqual(['08:00', '08:30', '24:15', '24:30']);
+});

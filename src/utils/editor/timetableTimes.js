@@ -13,6 +13,7 @@ const padNumber = (number) => String(number).padStart(2, '0');
 const formatTime = (minutes) => `${padNumber(Math.floor(minutes / 60))}:${padNumber(minutes % 60)}`;
 const moveToNextDay = (time) => formatTime(toMinutes(time) + MINUTES_PER_DAY);
 const sortUnique = (times) => [...new Set(times)].sort();
+const hasOnlyLaterTimes = (times) => times.length > 0 && times.every((time) => time >= SERVICE_DAY_END);
 
 function normalizeText(text) {
   return text
@@ -40,7 +41,7 @@ export function parseTime(text) {
  */
 export function parseTimeList(text, existingTimes) {
   const times = [];
-  let isAfterLaterTime = existingTimes.length > 0 && existingTimes.every((time) => time >= SERVICE_DAY_END);
+  let isAfterLaterTime = hasOnlyLaterTimes(existingTimes);
   for (const word of normalizeText(text).match(/[^\s,;、]+/g) ?? []) {
     const time = parseTime(word);
     if (!time) {
@@ -52,12 +53,18 @@ export function parseTimeList(text, existingTimes) {
   return { times: sortUnique(times) };
 }
 
-/** Returns the times from `first` to `last` inclusive, or none if `last` is earlier and not after midnight. */
-export function listTimesInRange(first, last, intervalMinutes) {
-  const end = last < first && last < SERVICE_DAY_END ? moveToNextDay(last) : last;
-  const count = Math.floor((toMinutes(end) - toMinutes(first)) / intervalMinutes) + 1;
+/**
+ * Returns the times from `first` to `last` inclusive, or none if `last` is earlier and not after midnight.
+ * A range that ends before 04:00 is after midnight if the day's `existingTimes` are all later.
+ */
+export function listTimesInRange(first, last, intervalMinutes, existingTimes) {
+  const isAfterMidnight =
+    first < SERVICE_DAY_END && last < SERVICE_DAY_END && hasOnlyLaterTimes(existingTimes);
+  const start = isAfterMidnight ? moveToNextDay(first) : first;
+  const end = last < start && last < SERVICE_DAY_END ? moveToNextDay(last) : last;
+  const count = Math.floor((toMinutes(end) - toMinutes(start)) / intervalMinutes) + 1;
   return Array.from({ length: Math.max(0, count) }, (_, index) =>
-    formatTime(toMinutes(first) + index * intervalMinutes),
+    formatTime(toMinutes(start) + index * intervalMinutes),
   );
 }
 

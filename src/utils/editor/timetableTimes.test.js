@@ -47,9 +47,10 @@ test.each([
   ['08:00', '08:30', 15, ['08:00', '08:15', '08:30']],
   ['08:00', '08:50', 20, ['08:00', '08:20', '08:40']],
   ['23:30', '00:30', 30, ['23:30', '24:00', '24:30']],
+  ['00:15', '00:30', 15, ['00:15', '00:30']],
   ['10:00', '09:55', 15, []],
 ])('the range from %s to %s every %d minutes is %j', (first, last, intervalMinutes, expected) => {
-  expect(listTimesInRange(first, last, intervalMinutes)).toEqual(expected);
+  expect(listTimesInRange(first, last, intervalMinutes, [])).toEqual(expected);
 });
 
 test('an import replaces only the day types that it holds', () => {

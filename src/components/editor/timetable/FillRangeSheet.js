@@ -13,16 +13,16 @@ import { TIME_INPUT_PROPS } from './timeInputProps';
 const MAX_INTERVAL_MINUTES = 720;
 const EXAMPLE_TIMES = { first: '08:00', last: '10:00' };
 
-function listTimes({ first, last, interval }) {
+function listTimes({ first, last, interval }, existingTimes) {
   const [firstTime, lastTime] = [first, last].map((text) => parseTime(text));
   const isComplete = firstTime && lastTime && Number.isInteger(interval) && interval > 0;
-  return isComplete ? listTimesInRange(firstTime, lastTime, interval) : [];
+  return isComplete ? listTimesInRange(firstTime, lastTime, interval, existingTimes) : [];
 }
 
-export default function FillRangeSheet({ onAdd, ...sheetProps }) {
+export default function FillRangeSheet({ existingTimes, onAdd, ...sheetProps }) {
   const { t } = useLocale();
   const form = useForm({ defaultValues: { interval: 15, first: '', last: '' } });
-  const times = listTimes(useWatch({ control: form.control }));
+  const times = listTimes(useWatch({ control: form.control }), existingTimes);
   const validateTime = (value) =>
     Boolean(parseTime(value)) || t('editor.importErrors.invalid_time', { value });
 

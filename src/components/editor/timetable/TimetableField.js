@@ -43,7 +43,7 @@ export default function TimetableField({ name }) {
     updateTimes((currentTimes) => currentTimes.filter((time) => !removedTimes.includes(time)));
   }
 
-  const sheetProps = { dayName, onAdd: addTimes, onClose: () => setOpenSheet(null) };
+  const sheetProps = { dayName, existingTimes: times, onAdd: addTimes, onClose: () => setOpenSheet(null) };
   return (
     <>
       <SectionLabel>{t('editor.fields.departures')}</SectionLabel>
@@ -71,7 +71,7 @@ export default function TimetableField({ name }) {
         />
       </WrappingColumns>
       <TimetableImport onImport={(departures) => field.onChange(applyImport(field.value, departures))} />
-      <TypeTimesSheet isOpen={openSheet === 'type'} existingTimes={times} {...sheetProps} />
+      <TypeTimesSheet isOpen={openSheet === 'type'} {...sheetProps} />
       {openSheet === 'fill' && <FillRangeSheet {...sheetProps} />}
     </>
   );
