@@ -11,5 +11,9 @@ test.each([
   ['1e2', '1e2'],
   ['0x10', '0x10'],
 ])('"%s" has the form value %j', (text, expected) => {
-  expect(parseNumberInput(text)).toBe(expected);
+  expect(parseNumberInput(text, true)).toBe(expected);
+});
+
+test('a comma in an integer is not a decimal point', () => {
+  expect(parseNumberInput('1,000', false)).toBe('1,000');
 });

@@ -24,13 +24,13 @@ export default function NumberInput({ name, min, max, isDecimal = false, revalid
 
   function changeText(text) {
     setTypedText(text);
-    onChange(parseNumberInput(text));
+    onChange(parseNumberInput(text, isDecimal));
   }
 
   return (
     <OutlinedInput
       ref={ref}
-      value={parseNumberInput(typedText) === value ? typedText : String(value ?? '')}
+      value={parseNumberInput(typedText, isDecimal) === value ? typedText : String(value ?? '')}
       onChangeText={changeText}
       inputMode={isDecimal ? 'decimal' : 'numeric'}
       hasError={fieldState.invalid}
