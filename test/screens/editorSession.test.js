@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import {
   createErrorReply,
@@ -54,6 +55,16 @@ test('an invalid address is refused without a request', async () => {
 
   expect(screen.getByText(/^Enter an e-mail address/)).toBeOnTheScreen();
   expect(listRequests('POST /editor/login')).toEqual([]);
+});
+
+test('signing in closes the keyboard, which would cover a refusal', async () => {
+  const replies = { 'POST /editor/login': createErrorReply(401, 'invalid_credentials') };
+  await launchConsole({ session: null, replies });
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await signIn();
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 test('the lock counts down and then invites another attempt', async () => {

@@ -1,4 +1,5 @@
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { describeError } from '../../utils/editor/errorMessages';
 import { showRequestError } from '../../utils/editor/formErrors';
@@ -10,6 +11,8 @@ export function useRequestForm(defaultValues, sendRequest) {
   const form = useForm({ defaultValues });
 
   async function sendValues(values) {
+    // On a small phone the keyboard would cover the form's error.
+    Keyboard.dismiss();
     try {
       await sendRequest(values);
     } catch (error) {

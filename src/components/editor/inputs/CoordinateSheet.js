@@ -1,15 +1,19 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { MAX_TEXT_LENGTH } from '../../../config/editorLimits';
 import { useBuilding } from '../../../hooks/useContent';
 import { useLocale } from '../../../hooks/useLocale';
 import { useServices } from '../../../hooks/useServices';
+import { selectIsOnline } from '../../../store/deviceSlice';
 import { layout } from '../../../styles/layout';
 import { radii } from '../../../styles/metrics';
 import AppText from '../../AppText';
 import Button from '../../Button';
+import FieldError from '../../FieldError';
 import PlaceSuggestions from '../../journey/PlaceSuggestions';
+import MapCredit from '../../map/MapCredit';
 import EditorSheet from '../EditorSheet';
 import OutlinedInput from './OutlinedInput';
 
@@ -25,6 +29,7 @@ const MAP_HEIGHT_FRACTION = 0.34;
 export default function CoordinateSheet({ title, initialPoint, onSelect, onClose }) {
   const { t } = useLocale();
   const { MapView } = useServices();
+  const isOnline = useSelector(selectIsOnline);
   const building = useBuilding();
   const { height } = useWindowDimensions();
   const [isSearchFocused, setIsSearchFocused] = useState(false);
@@ -32,6 +37,12 @@ export default function CoordinateSheet({ title, initialPoint, onSelect, onClose
   const [point, setPoint] = useState(initialPoint);
   const [center, setCenter] = useState(initialPoint ?? building);
   const isSearching = query.trim() !== '';
+
+  // Android's back button hides the keyboard but leaves the input focused, and so the map hidden.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () => Keyboard.dismiss());
+    return () => subscription.remove();
+  }, []);
 
   function selectPlace({ lat, lng }) {
     Keyboard.dismiss();
@@ -70,7 +81,13 @@ export default function CoordinateSheet({ title, initialPoint, onSelect, onClose
         autoCorrect={false}
         returnKeyType="search"
       />
-      {isSearching && <PlaceSuggestions query={query.trim()} onSelect={selectPlace} />}
+      {isSearching && !isOnline && <FieldError message={t('editor.errors.offline')} />}
+      {isSearching && isOnline && (
+        <>
+          <PlaceSuggestions query={query.trim()} onSelect={selectPlace} />
+          <MapCredit />
+        </>
+      )}
       {footer && (
         <AppText variant="caption">
           {t(MapView ? 'editor.coordinates.tapHint' : 'editor.coordinates.noMap')}

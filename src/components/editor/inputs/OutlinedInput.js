@@ -4,12 +4,16 @@ import { Pressable, StyleSheet } from 'react-native';
 import AppTextInput from '../../AppTextInput';
 import FieldFrame from './FieldFrame';
 
-/** A text input in a FieldFrame. A press anywhere in the frame focuses it. */
+/**
+ * A text input in a FieldFrame. A press anywhere in the frame focuses it.
+ * A multiline input grows with its text, unless `hasMaxHeight`.
+ */
 export default function OutlinedInput({
   ref,
   label,
   spokenLabel = label,
   hasError,
+  hasMaxHeight = false,
   trailing,
   onFocusChange,
   ...inputProps
@@ -32,7 +36,12 @@ export default function OutlinedInput({
           aria-label={spokenLabel}
           onFocus={() => changeFocus(true)}
           onBlur={() => changeFocus(false)}
-          style={inputProps.multiline ? styles.multiline : styles.singleLine}
+          // iOS scrolls the form to the caret only if the input does not scroll itself.
+          scrollEnabled={inputProps.multiline && hasMaxHeight}
+          style={[
+            inputProps.multiline ? styles.multiline : styles.singleLine,
+            hasMaxHeight && styles.limited,
+          ]}
           {...inputProps}
         />
       </FieldFrame>
@@ -43,5 +52,6 @@ export default function OutlinedInput({
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
   singleLine: { minHeight: 24 },
-  multiline: { minHeight: 62, maxHeight: 200, paddingTop: 2, textAlignVertical: 'top' },
+  multiline: { minHeight: 62, paddingTop: 2, textAlignVertical: 'top' },
+  limited: { maxHeight: 200 },
 });
