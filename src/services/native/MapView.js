@@ -63,16 +63,34 @@ function PlatformMapView({
       onMapReady={() => setIsReady(true)}
       onPanDrag={onPan}
       onPress={handlePress}
+      // Google Maps reports a press on a labelled place, such as a station, through this event alone.
+      onPoiClick={handlePress}
     >
       {lines.map((line) => (
-        <RouteLine key={line.id} line={line} palette={mapPalettes[theme.name]} />
+        // Apple Maps ignores zIndex and draws in the order of mounting, so a casing cannot be added later.
+        <RouteLine
+          key={`${line.id} ${Boolean(line.isDashed)}`}
+          line={line}
+          palette={mapPalettes[theme.name]}
+        />
       ))}
       {markers.map((marker) => (
-        <Marker key={marker.id} coordinate={toCoordinate(marker)} anchor={CENTER_ANCHOR} title={marker.label}>
-          <MapMarker kind={marker.kind} />
-        </Marker>
+        <PlaceMarker key={marker.id} marker={marker} isSystemPin={Boolean(onPressCoordinate)} />
       ))}
     </NativeMap>
+  );
+}
+
+/** The transparent frame of a MapMarker takes presses, so a map that picks a coordinate uses the system's pin. */
+function PlaceMarker({ marker, isSystemPin }) {
+  const coordinate = toCoordinate(marker);
+  if (isSystemPin) {
+    return <Marker coordinate={coordinate} accessibilityLabel={marker.label} />;
+  }
+  return (
+    <Marker coordinate={coordinate} anchor={CENTER_ANCHOR} title={marker.label}>
+      <MapMarker kind={marker.kind} />
+    </Marker>
   );
 }
 

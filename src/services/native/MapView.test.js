@@ -85,13 +85,32 @@ test.each([
   expect(mockAnimateToRegion).not.toHaveBeenCalled();
 });
 
-test('a press reports its coordinate', () => {
+test.each(['press', 'poiClick'])('a %s event reports its coordinate', (eventName) => {
   const onPressCoordinate = jest.fn();
   render(createMap({ onPressCoordinate }));
 
-  fireEvent.press(getNativeMap(), { nativeEvent: { coordinate: { latitude: 22.3, longitude: 114.16 } } });
+  fireEvent(getNativeMap(), eventName, {
+    nativeEvent: { coordinate: { latitude: 22.3, longitude: 114.16 } },
+  });
 
   expect(onPressCoordinate).toHaveBeenCalledWith(TOWER);
+});
+
+test('a map that picks a coordinate has no custom marker to intercept presses', () => {
+  const markers = [{ id: 'selection', kind: 'point', label: 'Position', ...TOWER }];
+
+  render(createMap({ markers, onPressCoordinate: jest.fn() }));
+
+  expect(screen.UNSAFE_getByType('Marker').children).toEqual([]);
+});
+
+test('a dashed line that turns solid is mounted again, above its casing', () => {
+  render(createMap({ lines: [{ id: 'leg', points: [TOWER, STATION], isDashed: true }] }));
+  const dashedLine = screen.UNSAFE_getByType('Polyline');
+
+  screen.rerender(createMap({ lines: [{ id: 'leg', points: [TOWER, STATION] }] }));
+
+  expect(screen.UNSAFE_getAllByType('Polyline').includes(dashedLine)).toBe(false);
 });
 
 test('without a Google Maps key there is no map on Android, and still one on iOS', () => {
