@@ -15,8 +15,8 @@ import { useTripForm } from '../hooks/useTripForm';
 import { selectTravelMode } from '../store/journeySlice';
 import { createMapScene } from '../utils/mapScenes';
 
-/** The share of the window that the collapsed sheet covers. Under way, the map matters more. */
-const SHEET_SHARES = { planning: 0.6, guiding: 0.46 };
+/** The fraction of the window that the collapsed sheet covers. Under way, the map matters more. */
+const SHEET_FRACTIONS = { planning: 0.6, guiding: 0.46 };
 
 export default function NavigateScreen({ route: { params } }) {
   const locale = useLocale();
@@ -47,8 +47,8 @@ export default function NavigateScreen({ route: { params } }) {
     <MapLayout
       title={locale.t('journey.title')}
       scene={createMapScene({ ...journey, building, place, fix: location.fix }, locale)}
-      collapsedShare={journey.isGuiding ? SHEET_SHARES.guiding : SHEET_SHARES.planning}
-      isHeldOpen={isTyping || journey.result.data?.reason === 'address_not_found'}
+      collapsedFraction={journey.isGuiding ? SHEET_FRACTIONS.guiding : SHEET_FRACTIONS.planning}
+      isLockedOpen={isTyping || journey.result.data?.reason === 'address_not_found'}
       hasDirections={journey.hasDirections}
       contentKey={JSON.stringify([
         form.trip,

@@ -37,7 +37,7 @@ export default function MapLayout({ title, footer, hasDirections, contentKey, ch
       </SheetOverMap>
     );
   }
-  const OfflineNotice = hasDirections || sheetProps.isHeldOpen ? Banner : EmptyState;
+  const OfflineNotice = hasDirections || sheetProps.isLockedOpen ? Banner : EmptyState;
   return (
     <Screen title={title} footer={footer}>
       <OfflineBar contentTypes={CONTENT_TYPES} style={styles.offlineBar} />

@@ -16,13 +16,13 @@ import MapCredit from './MapCredit';
 
 const HEADER_HEIGHT = sizes.headerButton + 2 * spacing.gap;
 const CREDIT_HEIGHT = 20;
-const LARGE_TEXT_SHARE = 0.68;
+const LARGE_TEXT_FRACTION = 0.68;
 
 /**
  * A full-bleed map under a sheet. `scene` is the map's `{markers, lines, focusPoints}`.
- * `collapsedShare` is the share of the window that the collapsed sheet covers; `isHeldOpen` holds it expanded.
+ * `collapsedFraction` is the fraction of the window that the collapsed sheet covers; `isLockedOpen` keeps it expanded.
  */
-export default function SheetOverMap({ scene, collapsedShare, isHeldOpen, contentKey, ...sheetProps }) {
+export default function SheetOverMap({ scene, collapsedFraction, isLockedOpen, contentKey, ...sheetProps }) {
   const { MapView } = useServices();
   const { t } = useLocale();
   const styles = useStyles();
@@ -34,7 +34,7 @@ export default function SheetOverMap({ scene, collapsedShare, isHeldOpen, conten
   const [isPanned, setIsPanned] = useScopedState(contentKey, false);
 
   const headerBottom = insets.top + HEADER_HEIGHT;
-  const collapsedHeight = Math.round(height * (isTextLarge ? LARGE_TEXT_SHARE : collapsedShare));
+  const collapsedHeight = Math.round(height * (isTextLarge ? LARGE_TEXT_FRACTION : collapsedFraction));
   const sheetTop = collapsedHeight - HANDLE_OVERHANG;
 
   // Called for every frame of a drag.
@@ -83,8 +83,8 @@ export default function SheetOverMap({ scene, collapsedShare, isHeldOpen, conten
         <DraggableSheet
           collapsedHeight={collapsedHeight}
           expandedHeight={height - headerBottom + spacing.gap}
-          isExpanded={isExpanded || isHeldOpen}
-          isLocked={isHeldOpen}
+          isExpanded={isExpanded || isLockedOpen}
+          isLocked={isLockedOpen}
           onExpandedChange={setIsExpanded}
           {...sheetProps}
         />

@@ -20,7 +20,7 @@ import MapLayout from '../map/MapLayout';
 import SaveButton from '../SaveButton';
 import PointLines from './PointLines';
 
-const COLLAPSED_SHEET_SHARE = 0.52;
+const COLLAPSED_SHEET_FRACTION = 0.52;
 
 /** The walk from the tower to a transport point. Both ends are known, so it never asks for the position. */
 export default function PointWalk({ point }) {
@@ -38,7 +38,7 @@ export default function PointWalk({ point }) {
     <MapLayout
       title={t('transport.map')}
       scene={createMapScene({ building, place: point, points }, locale)}
-      collapsedShare={COLLAPSED_SHEET_SHARE}
+      collapsedFraction={COLLAPSED_SHEET_FRACTION}
       hasDirections={Boolean(route)}
       contentKey={route?.polyline}
       footer={openInMaps && <OpenInMapsButton onPress={openInMaps} />}

@@ -1,22 +1,17 @@
 import { useFieldArray, useFormContext } from 'react-hook-form';
 
-import { useLocale } from '../useLocale';
-import { useToast } from '../useToast';
+import { useRemovalToast } from './useRemovalToast';
 
 /** react-hook-form's field array, with a `removeItem(index, label)` that offers to undo. */
 export function useListField(name) {
-  const { t } = useLocale();
   const { getValues } = useFormContext();
-  const showToast = useToast();
+  const showRemovalToast = useRemovalToast();
   const list = useFieldArray({ name });
 
   function removeItem(index, label) {
     const item = getValues(`${name}.${index}`);
     list.remove(index);
-    showToast({
-      message: t('editor.form.removed', { label }),
-      action: { label: t('common.undo'), onPress: () => list.insert(index, item, { shouldFocus: false }) },
-    });
+    showRemovalToast(label, () => list.insert(index, item, { shouldFocus: false }));
   }
 
   return { ...list, removeItem };

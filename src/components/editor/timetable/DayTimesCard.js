@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useRemovalToast } from '../../../hooks/editor/useRemovalToast';
 import { useLocale } from '../../../hooks/useLocale';
-import { useToast } from '../../../hooks/useToast';
 import { layout } from '../../../styles/layout';
 import { spacing } from '../../../styles/metrics';
 import AppText from '../../AppText';
@@ -12,14 +12,11 @@ import TimeChips from './TimeChips';
 /** The departures of one day type. `onAdd(times)` and `onRemove(times)` change them. */
 export default function DayTimesCard({ dayName, times, onAdd, onRemove }) {
   const { t } = useLocale();
-  const showToast = useToast();
+  const showRemovalToast = useRemovalToast();
 
   function removeTimes(removedTimes, label) {
     onRemove(removedTimes);
-    showToast({
-      message: t('editor.form.removed', { label }),
-      action: { label: t('common.undo'), onPress: () => onAdd(removedTimes) },
-    });
+    showRemovalToast(label, () => onAdd(removedTimes));
   }
 
   if (times.length === 0) {
