@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -37,31 +37,37 @@ export default function ToastProvider({ children }) {
   return (
     <ToastContext value={setToast}>
       {children}
-      {toast && (
-        <View
-          style={[styles.toast, !toast.action && styles.passive, { bottom: insets.bottom + BOTTOM_OFFSET }]}
-        >
-          <AppText color="inverseOnSurface" style={styles.message}>
-            {toast.message}
-          </AppText>
-          {toast.action && (
-            <Touchable onPress={runAction} style={styles.action}>
-              <AppText variant="strong" color="inversePrimary">
-                {toast.action.label}
-              </AppText>
-            </Touchable>
-          )}
-        </View>
-      )}
+      {/* Always mounted, because it cannot measure a keyboard that opened before it. */}
+      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
+        {toast && (
+          <View
+            style={[
+              styles.toast,
+              !toast.action && styles.passive,
+              { marginBottom: insets.bottom + BOTTOM_OFFSET },
+            ]}
+          >
+            <AppText color="inverseOnSurface" style={styles.message}>
+              {toast.message}
+            </AppText>
+            {toast.action && (
+              <Touchable onPress={runAction} style={styles.action}>
+                <AppText variant="strong" color="inversePrimary">
+                  {toast.action.label}
+                </AppText>
+              </Touchable>
+            )}
+          </View>
+        )}
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  overlay: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
   toast: {
-    position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
+    marginHorizontal: spacing.gutter,
     borderRadius: radii.button,
     backgroundColor: colors.inverseSurface,
     boxShadow: `0 6px 20px ${colors.shadow}`,
