@@ -1,4 +1,4 @@
-import { RefreshControl } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 /** Returns a themed element for the `refreshControl` prop of a scroll view or list. */
@@ -12,6 +12,12 @@ export function useRefreshControl({ isRefreshing, refresh }, topOffset = 0) {
       tintColor={colors.primary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surfaceRaised}
+      style={styles.control}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // iOS draws the spinner behind the content, which would hide it once `topOffset` moves it down.
+  control: { zIndex: 1 },
+});

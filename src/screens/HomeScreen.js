@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,8 +13,10 @@ import { useRefreshControl } from '../hooks/useRefreshControl';
 import { useToast } from '../hooks/useToast';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { layout } from '../styles/layout';
+import { spacing } from '../styles/metrics';
 
 const CONTENT_TYPES = ['building', 'shuttle-lines', 'holidays', 'notices'];
+const SCROLL_THROTTLE_MS = 16;
 
 export default function HomeScreen({ navigation, route }) {
   const { t } = useLocale();
@@ -22,6 +24,7 @@ export default function HomeScreen({ navigation, route }) {
   const insets = useSafeAreaInsets();
   const showToast = useToast();
   const refreshControl = useRefreshControl(useContentRefresh(), insets.top);
+  const [isScrolled, setIsScrolled] = useState(false);
   const hasInvalidLink = route.params?.hasInvalidLink === true;
 
   useEffect(() => {
@@ -33,7 +36,11 @@ export default function HomeScreen({ navigation, route }) {
 
   return (
     <View style={styles.screen}>
-      <ScrollView refreshControl={refreshControl}>
+      <ScrollView
+        refreshControl={refreshControl}
+        scrollEventThrottle={SCROLL_THROTTLE_MS}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.gap)}
+      >
         <HomeHero />
         <View style={[layout.body, layout.column]}>
           <NextShuttleCard />
@@ -41,6 +48,9 @@ export default function HomeScreen({ navigation, route }) {
           <HomeTiles />
         </View>
       </ScrollView>
+      {isScrolled && (
+        <View testID="status-bar-backdrop" style={[styles.statusBarBackdrop, { height: insets.top }]} />
+      )}
       <OfflineBar contentTypes={CONTENT_TYPES} />
     </View>
   );
@@ -48,4 +58,5 @@ export default function HomeScreen({ navigation, route }) {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  statusBarBackdrop: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.background },
 }));

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, launchApp, pressControl } from '../support/launchApp';
 
@@ -30,4 +30,17 @@ test('Home shows the app name until a building is published', async () => {
   await launchApp({ content: { building: [] } });
 
   expect(screen.getByRole('heading', { name: 'Ascent' })).toBeVisible();
+});
+
+test.each([
+  [0, false],
+  [120, true],
+])('with Home scrolled by %i, the status bar has a backdrop: %s', async (y, expected) => {
+  await launchApp();
+
+  fireEvent.scroll(screen.getByRole('heading', { name: 'Harbour Crest' }), {
+    nativeEvent: { contentOffset: { y } },
+  });
+
+  expect(screen.queryByTestId('status-bar-backdrop') !== null).toBe(expected);
 });
