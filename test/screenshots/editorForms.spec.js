@@ -121,7 +121,7 @@ captureConsoleScreen(
       for (const [field, en] of Object.entries({ name: 'Nimbus', cuisine: 'French', hours: '18:00–23:00' })) {
         await driver.fillText(field, { en });
       }
-      await driver.fillField('phone', '+852 5550 0105');
+      await driver.fillField('phone', '+852 0555 0105');
       await driver.saveAndPublish();
     },
   },

@@ -19,7 +19,7 @@ captureScreen(
     loaded: {},
     loading: { prepare: requestAgain('hanging') },
     error: { prepare: requestAgain('failing') },
-    noRoute: { use: { serverEnv: { OSM_FILE: '', GTFS_FILE: '' } } },
+    'no-route': { use: { serverEnv: { OSM_FILE: '', GTFS_FILE: '' } } },
     offline: { prepare: ({ reopen }) => reopen({ apiMode: 'offline' }) },
     unavailable: { setUp: () => ({ path: '/transport/deleted' }) },
   },

@@ -60,12 +60,12 @@ captureScreen(
     walk: { use: locateAt(JORDAN), storage: travelBy('walk'), prepare: waitForRoute },
     drive: { path: '/navigate', prepare: runInOrder(submitStart('Central Pier'), waitForRoute) },
     steps: { prepare: runInOrder(submitStart('Langham Place'), waitForRoute, expandSheet) },
-    stepFree: {
+    'step-free': {
       storage: travelBy('walk'),
       settings: { prefersStepFree: true },
       prepare: runInOrder(submitStart('Jordan Station'), waitForRoute, expandSheet),
     },
-    fromTower: { prepare: runInOrder(submitStart('Star Ferry'), pressButton('journey.swap'), waitForRoute) },
+    'from-tower': { prepare: runInOrder(submitStart('Star Ferry'), pressButton('journey.swap'), waitForRoute) },
     guiding: { use: locateAt(MONG_KOK), prepare: runInOrder(waitForRoute, moveTo(22.314, 114.1668)) },
     arrived: {
       use: locateAt(JORDAN),
@@ -84,7 +84,7 @@ captureScreen(
       storage: travelBy('transit'),
       prepare: runInOrder(submitStart('Tsim Sha Tsui Station'), openFirstItinerary, expandSheet),
     },
-    noFeed: {
+    'no-feed': {
       use: { serverEnv: { GTFS_FILE: '' } },
       storage: travelBy('transit'),
       prepare: runInOrder(submitStart('Star Ferry'), waitForText('journey.noRoute.no_feed'), expandSheet),
@@ -100,11 +100,11 @@ captureScreen(
         await expect(context.page.getByRole('button', { name: /九龍站/ }).first()).toBeVisible();
       },
     },
-    noMatch: {
+    'no-match': {
       prepare: runInOrder((context) => typeStart(context, 'qqqzzz'), waitForText('journey.search.noMatch')),
     },
-    notFound: { prepare: runInOrder(submitStart('Hong Kong M'), waitForText('journey.search.didYouMean')) },
-    noRoute: {
+    'not-found': { prepare: runInOrder(submitStart('Hong Kong M'), waitForText('journey.search.didYouMean')) },
+    'no-route': {
       storage: travelBy('walk'),
       prepare: runInOrder(submitStart('Central Pier'), waitForText('journey.noRoute.not_connected')),
     },
@@ -122,6 +122,6 @@ captureScreen(
       prepare: runInOrder(submitStart('Langham Place'), waitForText('journey.noRoute.no_tower')),
     },
     offline: { storage: travelBy('transit'), prepare: setApiMode('offline') },
-    offlineRoute: { prepare: runInOrder(submitStart('Langham Place'), waitForRoute, setApiMode('offline')) },
+    'offline-route': { prepare: runInOrder(submitStart('Langham Place'), waitForRoute, setApiMode('offline')) },
   },
 );

@@ -44,7 +44,7 @@ export const shuttleLines = [
 
 export const holidays = [
   ['2027-01-01', 'The first day of January', '一月一日'],
-  ['2027-02-06', "Lunar New Year's Day", '農曆年初一'],
+  ['2027-02-06', 'Lunar New Year’s Day', '農曆年初一'],
   ['2027-02-08', 'The third day of Lunar New Year', '農曆年初三'],
   ['2027-02-09', 'The fourth day of Lunar New Year', '農曆年初四'],
   ['2027-03-26', 'Good Friday', '耶穌受難節'],
