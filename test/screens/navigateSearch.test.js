@@ -42,12 +42,19 @@ test('a chosen suggestion is sent as its coordinates', async () => {
   expect(listRequests('drive')[0].start).toEqual(ROUTE_POINTS.start);
 });
 
-test('a submitted address is sent trimmed, and shown as the place that the server found', async () => {
+test('a submitted address is sent trimmed', async () => {
   const { listRequests } = await launchJourney();
 
   await submitPlace('  langham pl ');
 
   expect(listRequests('drive')[0].start).toEqual({ address: 'langham pl' });
+});
+
+test('a submitted address is shown as the place that the server found', async () => {
+  await launchJourney();
+
+  await submitPlace('langham pl');
+
   expect(screen.getByRole('button', { name: 'Change start: Langham Place · Mong Kok' })).toBeOnTheScreen();
 });
 

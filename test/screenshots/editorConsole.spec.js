@@ -35,7 +35,7 @@ captureConsoleScreen(
   createRequestStates('/editor/summary', ({ driver }) => driver.submitCredentials(TEST_ADMIN)),
 );
 
-const openAttention = ({ driver }) => driver.press(/attention|Set up the guide|待處理|設定指南/);
+const openAttention = ({ driver }) => driver.press(/attention|Set up the guide|待處理|建立指南/);
 
 captureConsoleScreen(
   'attention',

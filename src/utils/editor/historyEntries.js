@@ -31,8 +31,8 @@ function formatColour(colour, { t }) {
 function formatDepartures(departures, { t }) {
   return joinLines(
     DAY_TYPES.map((dayType) => {
-      const times = listDayTimes(departures, dayType);
-      return times.length > 0 && `${t(`shuttle.dayTypes.${dayType}`)}: ${times.join(', ')}`;
+      const times = listDayTimes(departures, dayType).join(t('editor.listSeparator'));
+      return times && t('editor.history.dayTimes', { dayName: t(`shuttle.dayTypes.${dayType}`), times });
     }),
   );
 }

@@ -59,6 +59,7 @@ export default {
   history: {
     title: 'History',
     changed: 'Changed',
+    dayTimes: '{{dayName}}: {{times}}',
     empty: 'No changes yet',
     emptyHint: 'Every change is listed here, and any earlier version can be restored.',
     no: 'No',

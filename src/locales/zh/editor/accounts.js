@@ -33,10 +33,10 @@ export default {
     editor: { title: '編輯', hint: '可編輯及發佈所有內容' },
   },
   session: {
-    title: '編輯登入',
+    title: '職員登入',
     currentPassword: '現有密碼',
     email: '電郵地址',
-    expired: '登入時段已結束',
+    expired: '登入已逾時',
     expiredHint: '請重新登入以繼續。你輸入的內容仍然保留。',
     forgotPassword: '忘記密碼？',
     haveInvitation: '我有邀請驗證碼',
@@ -58,7 +58,7 @@ export default {
   },
   team: {
     title: '編輯人員',
-    codeHint: '驗證碼於 7 日內有效，只可使用一次。對方可在編輯登入頁按「我有邀請驗證碼」輸入。',
+    codeHint: '驗證碼於 7 日內有效，只可使用一次。對方可在職員登入頁按「我有邀請驗證碼」輸入。',
     confirmRemove: '移除',
     invite: '邀請編輯',
     invited: '已邀請',

@@ -43,7 +43,7 @@ export default {
     timeout: '伺服器遲遲未有回應，請再試一次。',
     too_long: '文字太長。',
     too_many: '項目太多。',
-    unauthorized: '剛才登入時段已結束，操作未有完成。請再試一次。',
+    unauthorized: '剛才登入已逾時，操作未有完成。請再試一次。',
     unsupported_file_type: '此處不能使用這類檔案。',
     upload_stalled: '上載已有 15 秒沒有進展，請檢查網絡後再試。',
     version_conflict: '剛剛有其他人修改了此項目，請再試一次。',

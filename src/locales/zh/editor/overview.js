@@ -10,7 +10,7 @@ export default {
     none: '沒有待處理事項',
     noneHint: '所有樓層均有指引，已發佈的內容亦已齊全。',
     setUpHint: '請由上而下完成。內容發佈後，該步驟便會從清單中消失。',
-    setUpTitle: '設定指南',
+    setUpTitle: '建立指南',
     codes: {
       holidays_ending: {
         title: '假期列表只到 {{date}}',
@@ -51,6 +51,7 @@ export default {
   history: {
     title: '修改紀錄',
     changed: '已更改',
+    dayTimes: '{{dayName}}：{{times}}',
     empty: '未有任何修改',
     emptyHint: '所有修改都會列於此處，並可還原至任何較早版本。',
     no: '否',

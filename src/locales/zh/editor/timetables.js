@@ -10,8 +10,8 @@ export default {
       hint: '請選擇 1823.gov.hk 提供的公眾假期 iCal 或 JSON 檔案，或載有「日期」及「名稱」兩欄的 CSV（先日後月）。先後匯入英文及中文檔案，即可填妥兩種名稱。',
       previewHint: '新日期會即時發佈；已有的日期只會補上欠缺的名稱。',
       result: '新增 {{createdCount}} 日，更新 {{updatedCount}} 日，{{unchangedCount}} 日不變',
-      save_one: '匯入 {{count}} 日假期',
-      save_other: '匯入 {{count}} 日假期',
+      save_one: '匯入 {{count}} 個假期',
+      save_other: '匯入 {{count}} 個假期',
       summary: '使用政府的假期日曆',
     },
     timetable: {
