@@ -10,18 +10,19 @@ import ConfirmProvider from './src/components/ConfirmProvider';
 import ErrorBoundary from './src/components/ErrorBoundary';
 import ToastProvider from './src/components/ToastProvider';
 import { ServicesContext } from './src/hooks/useServices';
+import { createLinking } from './src/navigation/linking';
 import RootStack from './src/navigation/RootStack';
 import { createHttpClient } from './src/services/httpClient';
 import { createAppStore } from './src/store/createAppStore';
 
 function createRuntime(platformServices) {
   const services = { ...platformServices, http: createHttpClient(platformServices) };
-  return { services, ...createAppStore(services) };
+  return { services, linking: createLinking(services), ...createAppStore(services) };
 }
 
 /** `services` holds everything that differs between a phone, a test and the preview. */
 export default function App({ services: platformServices }) {
-  const [{ services, store, persistor }] = useState(() => createRuntime(platformServices));
+  const [{ services, linking, store, persistor }] = useState(() => createRuntime(platformServices));
 
   return (
     <GestureHandlerRootView>
@@ -34,7 +35,7 @@ export default function App({ services: platformServices }) {
                   <ToastProvider>
                     <ConfirmProvider>
                       <BackgroundTasks />
-                      <RootStack />
+                      <RootStack linking={linking} />
                     </ConfirmProvider>
                   </ToastProvider>
                 </ErrorBoundary>

@@ -1,13 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo } from 'react';
 import { useTheme } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useServices } from '../hooks/useServices';
 import { layout } from '../styles/layout';
 import { editorScreens } from './editorScreens';
-import { createLinking } from './linking';
 import { publicScreens } from './publicScreens';
 import RootTabs from './RootTabs';
 
@@ -28,11 +25,9 @@ function createNavigationTheme({ dark, colors }) {
   };
 }
 
-export default function RootStack() {
-  const services = useServices();
+export default function RootStack({ linking }) {
   const theme = useTheme();
   const isMotionReduced = useReducedMotion();
-  const linking = useMemo(() => createLinking(services), [services]);
   return (
     <NavigationContainer theme={createNavigationTheme(theme)} linking={linking}>
       <Stack.Navigator

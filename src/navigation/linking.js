@@ -45,12 +45,23 @@ function resolveLinkState(path, options) {
 }
 
 export function createLinking({ apiUrl, links, notifications }) {
+  let hasStarted = false;
+
+  // Navigation mounts again after a crash, and the launch link may lead to the screen that crashed.
+  async function consumeInitialUrl() {
+    if (hasStarted) {
+      return null;
+    }
+    hasStarted = true;
+    return (await links.getInitialUrl()) ?? notifications.getInitialUrl();
+  }
+
   return {
     prefixes: [APP_SCHEME, apiUrl],
     config,
     // A development build is launched with a URL that addresses Expo, not a screen.
     filter: (url) => !url.includes('expo-development-client'),
-    getInitialURL: async () => (await links.getInitialUrl()) ?? notifications.getInitialUrl(),
+    getInitialURL: consumeInitialUrl,
     subscribe(listener) {
       const unsubscribers = [links, notifications].map((source) => source.subscribe(listener));
       return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
