@@ -1,6 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { radii, sizes, spacing } from '../styles/metrics';
 import AppText from './AppText';
@@ -23,6 +24,7 @@ export default function Button({
 }) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -34,7 +36,7 @@ export default function Button({
     >
       {variant === 'primary' && <GoldFill borderRadius={radii.button} />}
       {isBusy && <ActivityIndicator color={colors[color]} aria-hidden />}
-      {icon && !isBusy && <Icon name={icon} size={18} color={color} style={styles.icon} />}
+      {icon && !isBusy && !isTextLarge && <Icon name={icon} size={18} color={color} style={styles.icon} />}
       <AppText variant={variant === 'text' ? 'strong' : 'subtitle'} color={color} style={styles.label}>
         {label}
       </AppText>

@@ -11,7 +11,7 @@ export default function FieldError({ message }) {
   }
   return (
     <View style={styles.row}>
-      <Icon name="alert-circle" size={17} color="error" style={styles.icon} />
+      <Icon name="alert-circle" size={17} color="error" />
       <AppText color="error" style={styles.message}>
         {message}
       </AppText>
@@ -20,7 +20,6 @@ export default function FieldError({ message }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
-  icon: { marginTop: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   message: { flex: 1 },
 });

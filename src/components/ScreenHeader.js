@@ -9,21 +9,25 @@ import IconButton from './IconButton';
 
 const LONG_TITLE_LENGTH = 18;
 
+/** Both variants stop growing at about 32 points, above body text at its largest. */
+const MAX_FONT_SCALES = { title: 1.3, headline: 1.6 };
+
 /** The title, with a back button on every screen outside the tabs. */
 export default function ScreenHeader({ title, actions }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const isTextLarge = useIsTextLarge();
   const isInStack = useNavigationState((state) => state.type === 'stack');
+  const variant = isTextLarge || title.length > LONG_TITLE_LENGTH ? 'headline' : 'title';
   return (
     <View style={styles.header}>
       {isInStack && (
         <IconButton icon="arrow-back" label={t('common.goBack')} onPress={() => navigation.goBack()} />
       )}
       <AppText
-        variant={isTextLarge || title.length > LONG_TITLE_LENGTH ? 'headline' : 'title'}
+        variant={variant}
         role="heading"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
         style={styles.title}
       >
         {title}

@@ -41,11 +41,11 @@ export default function Sheet({ title, onClose, footer, children }) {
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[layout.body, layout.column]}
+            contentContainerStyle={[layout.body, layout.column, footer && styles.aboveFooter]}
           >
             {children}
           </ScrollView>
-          {footer && <View style={[layout.body, layout.column]}>{footer}</View>}
+          {footer && <View style={[layout.body, layout.column, styles.footer]}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -58,7 +58,12 @@ const useStyles = createThemedStyles((colors) => ({
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
   },
   header: { ...layout.row, padding: spacing.gutter, paddingBottom: spacing.gap },
+  aboveFooter: { paddingBottom: spacing.small },
+  footer: { paddingTop: spacing.gap },
 }));

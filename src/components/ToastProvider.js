@@ -69,6 +69,8 @@ const useStyles = createThemedStyles((colors) => ({
   toast: {
     marginHorizontal: spacing.gutter,
     borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: colors.outline,
     backgroundColor: colors.inverseSurface,
     boxShadow: `0 6px 20px ${colors.shadow}`,
     flexDirection: 'row',

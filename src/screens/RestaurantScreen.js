@@ -16,6 +16,7 @@ import { useContentRecord } from '../hooks/useContent';
 import { useLocale } from '../hooks/useLocale';
 import { layout } from '../styles/layout';
 import { spacing } from '../styles/metrics';
+import { formatOpeningHours } from '../utils/formatters';
 
 const CONTENT_TYPES = ['restaurants', 'routes'];
 
@@ -53,7 +54,7 @@ export default function RestaurantScreen({ navigation, route: { params } }) {
             <Badge tone="primary" label={localize(restaurant.cuisine)} />
             <Badge label={t('common.level', { level: restaurant.level })} />
           </View>
-          <ListRow title={localize(restaurant.hours)} subtitle={t('dining.hours')} />
+          <ListRow title={formatOpeningHours(localize(restaurant.hours))} subtitle={t('dining.hours')} />
           <Divider />
           <ListRow
             title={restaurant.phone}

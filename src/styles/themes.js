@@ -4,7 +4,7 @@ import { dayPalette, nightPalette } from './palettes';
 import { FONT_FAMILY } from './typography';
 
 /** Overrides every Paper colour role that would otherwise show Material's default purple. */
-function createTheme(name, baseTheme, palette, inversePalette) {
+function createTheme(name, baseTheme, palette) {
   const raised = palette.surfaceRaised;
   return {
     ...baseTheme,
@@ -21,9 +21,10 @@ function createTheme(name, baseTheme, palette, inversePalette) {
       onSecondaryContainer: palette.primary,
       tertiary: palette.info,
       tertiaryContainer: palette.infoContainer,
-      inverseSurface: inversePalette.surfaceRaised,
-      inverseOnSurface: inversePalette.onSurface,
-      inversePrimary: inversePalette.primary,
+      // A toast is dark in both themes: a white one glares at night.
+      inverseSurface: nightPalette.surfaceVariant,
+      inverseOnSurface: nightPalette.onSurface,
+      inversePrimary: nightPalette.primary,
       elevation: {
         level0: 'transparent',
         level1: raised,
@@ -37,6 +38,6 @@ function createTheme(name, baseTheme, palette, inversePalette) {
 }
 
 export const themes = {
-  day: createTheme('day', MD3LightTheme, dayPalette, nightPalette),
-  night: createTheme('night', MD3DarkTheme, nightPalette, dayPalette),
+  day: createTheme('day', MD3LightTheme, dayPalette),
+  night: createTheme('night', MD3DarkTheme, nightPalette),
 };

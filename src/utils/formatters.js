@@ -44,6 +44,11 @@ export function formatLevelRange({ levelFrom, levelTo }, t) {
     : t('common.levelRange', { levelFrom, levelTo });
 }
 
+/** Puts a word joiner after the dash of each time range, so that a line does not break inside one. */
+export function formatOpeningHours(text) {
+  return text.replace(/(\d[–-])(\d)/g, '$1\u2060$2');
+}
+
 /** Joins the non-empty parts of a subtitle. */
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');

@@ -1,5 +1,11 @@
 import { translators } from '../locales/translators';
-import { formatCalendarDate, formatFileSize, formatMinutes, formatTimestamp } from './formatters';
+import {
+  formatCalendarDate,
+  formatFileSize,
+  formatMinutes,
+  formatOpeningHours,
+  formatTimestamp,
+} from './formatters';
 
 test.each([
   ['2027-01-11T07:05:00', 'en', '07:05'],
@@ -29,4 +35,8 @@ test.each([
   [62_000_000, '62 MB'],
 ])('formatFileSize shows %i bytes as %s', (sizeBytes, expected) => {
   expect(formatFileSize(sizeBytes)).toBe(expected);
+});
+
+test('formatOpeningHours joins the ends of each time range', () => {
+  expect(formatOpeningHours('11:30–15:00, 18:00-22:30')).toBe('11:30–\u206015:00, 18:00-\u206022:30');
 });

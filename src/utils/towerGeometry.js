@@ -3,7 +3,7 @@ import { HIGHEST_LEVEL } from '../config/tower';
 /** The share of the drawing's height that the roof takes above the highest level. */
 const ROOF_FRACTION = 0.03;
 
-export function getLevelHeight(towerHeight) {
+function getLevelHeight(towerHeight) {
   return (towerHeight * (1 - ROOF_FRACTION)) / HIGHEST_LEVEL;
 }
 

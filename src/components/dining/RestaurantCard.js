@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale';
 import { layout } from '../../styles/layout';
 import { sizes, spacing } from '../../styles/metrics';
+import { formatOpeningHours } from '../../utils/formatters';
 import AppText from '../AppText';
 import Badge from '../Badge';
 import Card from '../Card';
@@ -25,7 +26,7 @@ export default function RestaurantCard({ restaurant, onPress }) {
           <View style={styles.hours}>
             <Icon name="time-outline" size={15} color="onSurfaceVariant" />
             <AppText variant="caption" style={layout.fill}>
-              {localize(restaurant.hours)}
+              {formatOpeningHours(localize(restaurant.hours))}
             </AppText>
           </View>
         </View>

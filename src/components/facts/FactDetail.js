@@ -51,7 +51,7 @@ export default function FactDetail({ fact }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, paddingVertical: spacing.gap, gap: spacing.small },
+  card: { flex: 1, paddingVertical: spacing.gap, gap: spacing.gap },
   summary: { minHeight: 0, paddingVertical: 0 },
   swatch: { width: 10, height: sizes.iconTile, borderRadius: radii.badge },
 });

@@ -89,13 +89,13 @@ function FactLabel({ fact, isSelected, onPress }) {
       onPress={onPress}
       style={styles.label}
     >
-      <View style={styles.use}>
-        <View style={[styles.swatch, { backgroundColor: fact.colour }]} />
+      <View style={[styles.swatch, { backgroundColor: fact.colour }]} />
+      <View style={styles.labelText}>
         <AppText variant="strong" style={styles.useText}>
           {localize(fact.use)}
         </AppText>
+        <AppText variant="caption">{levelFrom === levelTo ? levelFrom : `${levelFrom}–${levelTo}`}</AppText>
       </View>
-      <AppText variant="caption">{levelFrom === levelTo ? levelFrom : `${levelFrom}–${levelTo}`}</AppText>
     </Card>
   );
 }
@@ -109,13 +109,17 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gap,
     paddingVertical: 6,
     flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+  },
+  labelText: {
+    flex: 1,
+    flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.small,
   },
-  use: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   useText: { flexShrink: 1 },
   swatch: { width: 10, height: 10, borderRadius: 5 },
 });

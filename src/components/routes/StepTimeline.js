@@ -41,7 +41,11 @@ function StepRow({ step, index, activeIndex, isLast, onSelect }) {
           {isDone ? (
             <Icon name="checkmark" size={15} color="onGold" />
           ) : (
-            <AppText variant="badge" color={isActive ? 'onGold' : 'onSurfaceVariant'}>
+            <AppText
+              variant="badge"
+              color={isActive ? 'onGold' : 'onSurfaceVariant'}
+              maxFontSizeMultiplier={1.3}
+            >
               {index + 1}
             </AppText>
           )}

@@ -18,7 +18,7 @@ export default {
   nextOnDay: '下一班：{{day}} {{time}}',
   nextShuttle: '下一班穿梭巴士',
   noService: '這些日子不設服務。',
-  noTimetable: '時間表即將公布',
+  noTimetable: '時間表即將公佈',
   notification: {
     title: '{{line}}預定於 {{time}} 開出',
     body: '出發前請開啟雲程，查看班次有否改動。',
