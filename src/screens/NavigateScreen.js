@@ -18,6 +18,13 @@ import { createMapScene } from '../utils/mapScenes';
 /** The fraction of the window that the collapsed sheet covers. Under way, the map matters more. */
 const SHEET_FRACTIONS = { planning: 0.6, guiding: 0.46 };
 
+/** True when the sheet says why there is no start or no directions. */
+function hasNoticeToShow({ trip }, { result, hasDirections }, { status }) {
+  return trip
+    ? !hasDirections && Boolean(result.data ?? result.error)
+    : !['locating', 'precise'].includes(status);
+}
+
 export default function NavigateScreen({ route: { params } }) {
   const locale = useLocale();
   const building = useBuilding();
@@ -49,6 +56,7 @@ export default function NavigateScreen({ route: { params } }) {
       scene={createMapScene({ ...journey, building, place, fix: location.fix }, locale)}
       collapsedFraction={journey.isGuiding ? SHEET_FRACTIONS.guiding : SHEET_FRACTIONS.planning}
       isLockedOpen={isTyping || journey.result.data?.reason === 'address_not_found'}
+      hasNotice={hasNoticeToShow(form, journey, location)}
       hasDirections={journey.hasDirections}
       contentKey={JSON.stringify([
         form.trip,

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TRAVEL_MODE_ICONS, TRAVEL_MODES } from '../../config/travel';
 import { useLocale } from '../../hooks/useLocale';
@@ -8,6 +8,9 @@ import { formatDuration } from '../../utils/journeyFormatters';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import SegmentedControl from '../SegmentedControl';
+
+/** In a narrower window, a tab's name needs the room of its icon. */
+const MIN_WIDTH_FOR_ICONS = 360;
 
 /** Returns the route of a response, or its fastest itinerary, as `{durationSeconds, legs}`. */
 function findBestOption({ route, itineraries }, mode) {
@@ -45,11 +48,12 @@ export default function ModeTabs({ results, mode, onChange }) {
 
 function ModeFigures({ mode, data, isPending, color }) {
   const { t } = useLocale();
+  const hasIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const { duration, emissions } = describeResponse(data, mode, t, 'short');
   return (
     <View style={styles.figures}>
       <View style={styles.name}>
-        <Icon name={TRAVEL_MODE_ICONS[mode]} size={16} color={color} />
+        {hasIcon && <Icon name={TRAVEL_MODE_ICONS[mode]} size={16} color={color} />}
         <AppText variant="strong" color={color}>
           {t(`journey.modes.${mode}`)}
         </AppText>

@@ -6,6 +6,14 @@ import Skeleton from '../Skeleton';
 import JourneyNotice from './JourneyNotice';
 
 const TOO_MANY_REQUESTS = 429;
+const INTERNAL_SERVER_ERROR = 500;
+
+function getMessageKey({ status }) {
+  if (status === TOO_MANY_REQUESTS) {
+    return 'journey.failure.busyMessage';
+  }
+  return status >= INTERNAL_SERVER_ERROR ? 'journey.failure.serverMessage' : 'journey.failure.message';
+}
 
 /** Stands for a useLatestResponse value that has no data. Offline, MapLayout gives the reason instead. */
 export default function RequestStatus({ response: { error, retry } }) {
@@ -22,9 +30,7 @@ export default function RequestStatus({ response: { error, retry } }) {
       icon="alert-circle-outline"
       tone="error"
       title={t('journey.failure.title')}
-      message={t(
-        error.status === TOO_MANY_REQUESTS ? 'journey.failure.busyMessage' : 'journey.failure.message',
-      )}
+      message={t(getMessageKey(error))}
       action={{ label: t('common.retry'), onPress: retry }}
     />
   );

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     ...layout.wrappingRow,
     flex: 1,
     minHeight: sizes.touchTarget,
-    paddingVertical: 6,
+    paddingVertical: 9,
     alignContent: 'center',
     rowGap: 2,
   },

@@ -9,26 +9,22 @@ import AppText from '../AppText';
 export default function TripSummary({ durationSeconds, caption, spokenCaption, children }) {
   const { t } = useLocale();
   return (
-    <View>
-      <View style={[layout.wrappingRow, styles.heading]}>
-        <AppText
-          variant="display"
-          aria-label={formatDuration(durationSeconds, t, 'spoken')}
-          style={styles.duration}
-        >
+    <View style={[layout.wrappingRow, styles.summary]}>
+      <View style={styles.figures}>
+        <AppText variant="display" aria-label={formatDuration(durationSeconds, t, 'spoken')}>
           {formatDuration(durationSeconds, t)}
         </AppText>
-        <View style={[layout.wrappingRow, styles.badges]}>{children}</View>
+        <AppText variant="caption" aria-label={spokenCaption}>
+          {caption}
+        </AppText>
       </View>
-      <AppText variant="caption" aria-label={spokenCaption}>
-        {caption}
-      </AppText>
+      <View style={[layout.wrappingRow, styles.badges]}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { justifyContent: 'space-between', rowGap: 0 },
-  duration: { flexShrink: 1 },
+  summary: { justifyContent: 'space-between', rowGap: 2 },
+  figures: { flexShrink: 1 },
   badges: { flexShrink: 1, paddingVertical: 4 },
 });

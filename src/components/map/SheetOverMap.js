@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,12 +16,22 @@ import MapCredit from './MapCredit';
 const HEADER_HEIGHT = sizes.headerButton + 2 * spacing.gap;
 const CREDIT_HEIGHT = 20;
 const LARGE_TEXT_FRACTION = 0.68;
+/** In a shorter window, a notice does not fit in the collapsed sheet. */
+const MIN_HEIGHT_FOR_NOTICE = 700;
 
 /**
  * A full-bleed map under a sheet. `scene` is the map's `{markers, lines, focusPoints}`.
  * `collapsedFraction` is the fraction of the window that the collapsed sheet covers; `isLockedOpen` keeps it expanded.
+ * `hasNotice` expands it where a notice would otherwise be out of view.
  */
-export default function SheetOverMap({ scene, collapsedFraction, isLockedOpen, contentKey, ...sheetProps }) {
+export default function SheetOverMap({
+  scene,
+  collapsedFraction,
+  isLockedOpen,
+  hasNotice = false,
+  contentKey,
+  ...sheetProps
+}) {
   const { MapView } = useServices();
   const { t } = useLocale();
   const styles = useStyles();
@@ -30,7 +39,8 @@ export default function SheetOverMap({ scene, collapsedFraction, isLockedOpen, c
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const isTextLarge = useIsTextLarge();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const isNoticeHidden = hasNotice && (isTextLarge || height < MIN_HEIGHT_FOR_NOTICE);
+  const [isExpanded, setIsExpanded] = useScopedState(isNoticeHidden, isNoticeHidden);
   const [isPanned, setIsPanned] = useScopedState(contentKey, false);
 
   const headerBottom = insets.top + HEADER_HEIGHT;

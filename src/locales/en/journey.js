@@ -73,6 +73,7 @@ export default {
     title: 'The server did not answer',
     message: 'Check your connection and try again.',
     busyMessage: 'It is busy. Try again in a minute.',
+    serverMessage: 'It has a fault. Try again shortly.',
   },
   noRoute: {
     title: 'No route found',

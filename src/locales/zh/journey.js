@@ -73,6 +73,7 @@ export default {
     title: '伺服器沒有回應',
     message: '請檢查網絡連線，然後再試。',
     busyMessage: '伺服器繁忙，請一分鐘後再試。',
+    serverMessage: '伺服器發生錯誤，請稍後再試。',
   },
   noRoute: {
     title: '找不到路線',

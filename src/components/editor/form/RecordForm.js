@@ -76,7 +76,7 @@ export default function RecordForm({ contentType, record }) {
             offHint={t('editor.hints.draft')}
           />
         </ScrollBody>
-        <ScrollView style={styles.errorArea}>
+        <ScrollView persistentScrollbar style={styles.errorArea}>
           <FormError style={styles.error} />
         </ScrollView>
         {conflict && <ConflictSheet conflict={conflict} />}
@@ -87,6 +87,6 @@ export default function RecordForm({ contentType, record }) {
 
 const styles = StyleSheet.create({
   // At a large text size a long message scrolls, and leaves room for the fields and the footer.
-  errorArea: { flexGrow: 0, maxHeight: '30%' },
+  errorArea: { flexGrow: 0, maxHeight: '50%' },
   error: { paddingHorizontal: spacing.gutter, paddingTop: spacing.gap },
 });

@@ -13,7 +13,7 @@ export default {
     file_too_large: 'This file is too large.',
     forbidden: 'Only an admin can do this.',
     holiday_exists: 'There is already a holiday on this date.',
-    image_too_large: 'This photo has more than 50 megapixels. Choose a smaller one.',
+    image_too_large: 'This photo has over 50 megapixels, or a side over 65,535 pixels. Choose a smaller one.',
     internal_error: 'Something went wrong on the server. Try again.',
     invalid_character: 'This text holds a character that cannot be saved. Type it again.',
     invalid_choice: 'Choose one of the options.',

@@ -12,7 +12,7 @@ export default {
     file_too_large: '檔案太大。',
     forbidden: '只有管理員才可以這樣做。',
     holiday_exists: '這一天已有假期。',
-    image_too_large: '相片超過 5,000 萬像素，請選擇較小的相片。',
+    image_too_large: '相片超過 5,000 萬像素，或邊長超過 65,535 像素，請選擇較小的相片。',
     internal_error: '伺服器發生錯誤，請再試一次。',
     invalid_character: '文字含有無法儲存的字元，請重新輸入。',
     invalid_choice: '請選擇其中一項。',
