@@ -24,5 +24,7 @@ Object.defineProperty(require('react-native').Platform, 'constants', {
   value: {
     ...require('react-native').Platform.constants,
     reactNativeVersion: { major: 0, minor: 86, patch: 3 },
+    // Other Android versions fade a screen in, and the mocked native driver leaves its opacity at 0.
+    Version: 28,
   },
 });
