@@ -4,7 +4,10 @@ const BYTES_PER_MEGABYTE = 1_000_000;
 
 // Date patterns come from the locale files, because importing a moment locale changes the global one.
 
-/** Formats an instant in the phone's zone: the time alone on the day of `now`, else with its date. */
+/**
+ * Formats an instant in its own zone if it is a moment, else in the phone's:
+ * the time alone on the day of `now`, else with its date.
+ */
 export function formatTimestamp(time, now, t) {
   const instant = moment(time);
   if (instant.isSame(now, 'day')) {

@@ -123,3 +123,11 @@ test('a clock tick renders the countdown and not the rest of the line', async ()
   expect(screen.getByText('in 19 min')).toBeOnTheScreen();
   expect(listProps().map((props, index) => props === propsBeforeTick[index])).toEqual([true, true, true]);
 });
+
+test('a phone abroad shows the last update in Hong Kong time', async () => {
+  setDeviceTimeZone('America/Los_Angeles');
+
+  await launchApp({ path: 'shuttle' });
+
+  expect(screen.getByText('Last updated 8 Jan, 17:40')).toBeOnTheScreen();
+});

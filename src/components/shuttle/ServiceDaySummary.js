@@ -7,6 +7,7 @@ import { selectContentUpdatedAt } from '../../store/contentSlice';
 import { selectNow } from '../../store/deviceSlice';
 import { layout } from '../../styles/layout';
 import { formatTimestamp, joinDetails } from '../../utils/formatters';
+import { toHongKongTime } from '../../utils/hongKongTime';
 import { classifyDay, getDayStart, isDeviceOnHongKongTime } from '../../utils/serviceDays';
 import AppText from '../AppText';
 import Badge from '../Badge';
@@ -17,7 +18,7 @@ export default function ServiceDaySummary() {
   const dayStart = useSelector((state) => getDayStart(selectNow(state)));
   const isOnHongKongTime = useSelector((state) => isDeviceOnHongKongTime(selectNow(state)));
   const updatedAtText = useSelector((state) =>
-    formatTimestamp(selectContentUpdatedAt(state, 'shuttle-lines'), selectNow(state), t),
+    formatTimestamp(toHongKongTime(selectContentUpdatedAt(state, 'shuttle-lines')), selectNow(state), t),
   );
   const { dayType, holiday } = classifyDay(dayStart, useContent('holidays'));
   return (
