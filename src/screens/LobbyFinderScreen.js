@@ -59,7 +59,8 @@ function LobbyFinder({ initialText, navigation }) {
       )}
       {isStepFreeMissing && <StepFreeWarning />}
       {isServed && <LevelGuideCard guide={guide} route={route} />}
-      {guide?.kind === 'none' && (
+      {guide?.kind === 'none' && zones.length === 0 && <ComingSoon icon="layers-outline" />}
+      {guide?.kind === 'none' && zones.length > 0 && (
         <EmptyState
           icon="help-buoy-outline"
           title={t('routes.finder.noLobby', { level })}

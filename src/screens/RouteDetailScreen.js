@@ -78,7 +78,7 @@ export default function RouteDetailScreen({ navigation, route: { params = {} } }
       <View style={layout.row}>
         <View style={[layout.fill, layout.wrappingRow]}>
           <AppText variant="caption">{t('routes.startsAt', { start: localize(route.startLabel) })}</AppText>
-          {route.stepFree && <Badge tone="success" icon="accessibility" label={t('routes.stepFree')} />}
+          {route.stepFree && <Badge tone="info" icon="accessibility" label={t('routes.stepFree')} />}
         </View>
         <ShareButton
           name={title}

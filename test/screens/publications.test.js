@@ -121,7 +121,7 @@ describe.each([
 
   test('can still be read', async () => {
     await launchWithWithdrawnIssue();
-    expect(screen.getByText('No longer published')).toBeOnTheScreen();
+    expect(screen.getByText('Withdrawn')).toBeOnTheScreen();
 
     await pressWinterIssue();
 

@@ -47,6 +47,12 @@ describe('Lobby zone finder', () => {
     expect(screen.getByText(expectedText)).toBeVisible();
   });
 
+  test('does not claim that a level has no lobby before any zone is known', async () => {
+    await launchApp({ path: 'guide/levels/55', isOnline: false });
+
+    expect(screen.getByText('Information coming soon')).toBeVisible();
+  });
+
   test('starts the route of the zone', async () => {
     await launchApp({ path: 'guide/levels/55' });
 

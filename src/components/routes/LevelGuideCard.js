@@ -8,7 +8,15 @@ import AppText from '../AppText';
 import Card from '../Card';
 import Divider from '../Divider';
 import ListRow from '../ListRow';
+import LiftBankTile, { MAX_TILE_LABEL_LENGTH } from './LiftBankTile';
 import StepTimeline from './StepTimeline';
+
+function getTileProps({ kind, liftBank }) {
+  if (liftBank && liftBank.length <= MAX_TILE_LABEL_LENGTH) {
+    return { leading: <LiftBankTile liftBank={liftBank} /> };
+  }
+  return { icon: kind === 'destination' ? 'flag-outline' : 'layers-outline' };
+}
 
 /** What serves a level: `guide` is a result of findLevelGuide, and `route` is its route, if published. */
 export default function LevelGuideCard({ guide, route }) {
@@ -19,11 +27,7 @@ export default function LevelGuideCard({ guide, route }) {
   useAnnouncement(`${name}. ${details}`);
   return (
     <Card isHighlighted style={styles.card}>
-      <ListRow
-        icon={guide.kind === 'destination' ? 'flag-outline' : 'layers-outline'}
-        title={name}
-        subtitle={details}
-      />
+      <ListRow {...getTileProps(guide)} title={name} subtitle={details} />
       <Divider />
       {route ? (
         <StepTimeline steps={route.steps} />

@@ -11,7 +11,7 @@ import GoldFill from '../GoldFill';
 import Touchable from '../Touchable';
 
 const CELL_GAP = 6;
-const MIN_CELL_WIDTH = 54;
+const MIN_CELL_WIDTH = 55;
 
 const TEXT_COLORS = {
   past: 'onSurfaceSubtle',

@@ -47,5 +47,5 @@ export default {
     question: 'Clear all downloads?',
     title: 'Downloaded issues',
   },
-  withdrawn: 'No longer published',
+  withdrawn: 'Withdrawn',
 };
