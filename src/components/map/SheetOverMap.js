@@ -15,6 +15,8 @@ import MapCredit from './MapCredit';
 
 const HEADER_HEIGHT = sizes.headerButton + 2 * spacing.gap;
 const CREDIT_HEIGHT = 20;
+/** Google Maps throws when padding leaves no height, as it could in a split screen. */
+const MIN_MAP_HEIGHT = 40;
 const LARGE_TEXT_FRACTION = 0.68;
 /** In a shorter window, a notice does not fit in the collapsed sheet. */
 const MIN_HEIGHT_FOR_NOTICE = 700;
@@ -46,6 +48,7 @@ export default function SheetOverMap({
   const headerBottom = insets.top + HEADER_HEIGHT;
   const collapsedHeight = Math.round(height * (isTextLarge ? LARGE_TEXT_FRACTION : collapsedFraction));
   const sheetTop = collapsedHeight - HANDLE_OVERHANG;
+  const mapBottomPadding = Math.min(sheetTop + CREDIT_HEIGHT, height - headerBottom - MIN_MAP_HEIGHT);
 
   // Called for every frame of a drag.
   function handlePan() {
@@ -67,7 +70,7 @@ export default function SheetOverMap({
         edgePadding={{
           top: headerBottom,
           right: spacing.gutter,
-          bottom: sheetTop + CREDIT_HEIGHT,
+          bottom: mapBottomPadding,
           left: spacing.gutter,
         }}
         onPan={handlePan}
