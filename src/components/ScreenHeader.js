@@ -2,6 +2,7 @@ import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsTextLarge } from '../hooks/useIsTextLarge';
+import { useIsWindowNarrow } from '../hooks/useIsWindowNarrow';
 import { useLocale } from '../hooks/useLocale';
 import { sizes, spacing } from '../styles/metrics';
 import AppText from './AppText';
@@ -17,8 +18,9 @@ export default function ScreenHeader({ title, actions }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const isTextLarge = useIsTextLarge();
+  const isWindowNarrow = useIsWindowNarrow();
   const isInStack = useNavigationState((state) => state.type === 'stack');
-  const variant = isTextLarge || title.length > LONG_TITLE_LENGTH ? 'headline' : 'title';
+  const variant = isTextLarge || isWindowNarrow || title.length > LONG_TITLE_LENGTH ? 'headline' : 'title';
   return (
     <View style={styles.header}>
       {isInStack && (

@@ -65,7 +65,9 @@ captureScreen(
       settings: { prefersStepFree: true },
       prepare: runInOrder(submitStart('Jordan Station'), waitForRoute, expandSheet),
     },
-    'from-tower': { prepare: runInOrder(submitStart('Star Ferry'), pressButton('journey.swap'), waitForRoute) },
+    'from-tower': {
+      prepare: runInOrder(submitStart('Star Ferry'), pressButton('journey.swap'), waitForRoute),
+    },
     guiding: { use: locateAt(MONG_KOK), prepare: runInOrder(waitForRoute, moveTo(22.314, 114.1668)) },
     arrived: {
       use: locateAt(JORDAN),
@@ -103,7 +105,9 @@ captureScreen(
     'no-match': {
       prepare: runInOrder((context) => typeStart(context, 'qqqzzz'), waitForText('journey.search.noMatch')),
     },
-    'not-found': { prepare: runInOrder(submitStart('Hong Kong M'), waitForText('journey.search.didYouMean')) },
+    'not-found': {
+      prepare: runInOrder(submitStart('Hong Kong M'), waitForText('journey.search.didYouMean')),
+    },
     'no-route': {
       storage: travelBy('walk'),
       prepare: runInOrder(submitStart('Central Pier'), waitForText('journey.noRoute.not_connected')),
@@ -122,6 +126,8 @@ captureScreen(
       prepare: runInOrder(submitStart('Langham Place'), waitForText('journey.noRoute.no_tower')),
     },
     offline: { storage: travelBy('transit'), prepare: setApiMode('offline') },
-    'offline-route': { prepare: runInOrder(submitStart('Langham Place'), waitForRoute, setApiMode('offline')) },
+    'offline-route': {
+      prepare: runInOrder(submitStart('Langham Place'), waitForRoute, setApiMode('offline')),
+    },
   },
 );

@@ -1,6 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TRAVEL_MODE_ICONS, TRAVEL_MODES } from '../../config/travel';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
+import { useIsWindowNarrow } from '../../hooks/useIsWindowNarrow';
 import { useLocale } from '../../hooks/useLocale';
 import { estimateEmissions, formatKilograms } from '../../utils/emissions';
 import { joinDetails } from '../../utils/formatters';
@@ -9,8 +11,8 @@ import AppText from '../AppText';
 import Icon from '../Icon';
 import SegmentedControl from '../SegmentedControl';
 
-/** In a narrower window, a tab's name needs the room of its icon. */
-const MIN_WIDTH_FOR_ICONS = 360;
+/** Larger text wraps the tabs onto two rows, which push the directions out of the sheet. */
+const MAX_FONT_SCALE = 1.4;
 
 /** Returns the route of a response, or its fastest itinerary, as `{durationSeconds, legs}`. */
 function findBestOption({ route, itineraries }, mode) {
@@ -48,23 +50,26 @@ export default function ModeTabs({ results, mode, onChange }) {
 
 function ModeFigures({ mode, data, isPending, color }) {
   const { t } = useLocale();
-  const hasIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  const isTextLarge = useIsTextLarge();
+  const isWindowNarrow = useIsWindowNarrow();
+  const hasIcon = !isTextLarge && !isWindowNarrow;
+  const textProps = { color, maxFontSizeMultiplier: MAX_FONT_SCALE };
   const { duration, emissions } = describeResponse(data, mode, t, 'short');
   return (
     <View style={styles.figures}>
       <View style={styles.name}>
         {hasIcon && <Icon name={TRAVEL_MODE_ICONS[mode]} size={16} color={color} />}
-        <AppText variant="strong" color={color}>
+        <AppText variant="strong" {...textProps}>
           {t(`journey.modes.${mode}`)}
         </AppText>
       </View>
       {/* Both lines keep their height while a request is pending, so the sheet does not jump. */}
       {(Boolean(data) || isPending) && (
         <>
-          <AppText variant="badge" color={color}>
+          <AppText variant="badge" {...textProps}>
             {duration ?? '…'}
           </AppText>
-          <AppText variant="badge" color={color} style={styles.emissions}>
+          <AppText variant="badge" {...textProps} style={styles.emissions}>
             {emissions ?? '\u00A0'}
           </AppText>
         </>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
+import EmailTitle from '../../components/editor/accounts/EmailTitle';
 import EditorScreen from '../../components/editor/EditorScreen';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
@@ -49,7 +50,7 @@ export default function AccountScreen({ navigation }) {
           <ListGroup>
             <ListRow
               icon={ROLE_ICONS[editor.role]}
-              title={editor.email}
+              title={<EmailTitle email={editor.email} />}
               subtitle={t(`editor.roles.${editor.role}.title`)}
             />
           </ListGroup>

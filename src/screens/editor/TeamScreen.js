@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import Button from '../../components/Button';
 import AccountSheet from '../../components/editor/accounts/AccountSheet';
+import EmailTitle from '../../components/editor/accounts/EmailTitle';
 import InvitationSheet from '../../components/editor/accounts/InvitationSheet';
 import EditorScreen from '../../components/editor/EditorScreen';
 import QueryList from '../../components/editor/QueryList';
@@ -20,7 +21,7 @@ export default function TeamScreen() {
   const selectedAccount = accounts.find(({ id }) => id === selectedId);
 
   const getRowProps = ({ id, email, role, invited }) => ({
-    title: email,
+    title: <EmailTitle email={email} />,
     subtitle: joinDetails(t(`editor.roles.${role}.title`), invited && t('editor.team.invited')),
     onPress: () => setSelectedId(id),
   });
