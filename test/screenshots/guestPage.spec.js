@@ -2,7 +2,7 @@
 import path from 'node:path';
 
 import { test } from '../browser/support/fixtures';
-import { OUTPUT_DIRECTORY, VARIANTS, VIEWPORT } from './support/variants';
+import { OUTPUT_DIRECTORY, TEXT_SCALE, VARIANTS, VIEWPORT } from './support/variants';
 
 const COLOR_SCHEME_BY_THEME = { day: 'light', night: 'dark' };
 
@@ -23,6 +23,9 @@ for (const theme of new Set(VARIANTS.map((variant) => variant.theme))) {
     test(name, async ({ page, server, editor }) => {
       await page.emulateMedia({ colorScheme: COLOR_SCHEME_BY_THEME[theme] });
       await page.goto(`${server.url}/guide/${await getPath(editor)}`);
+      await page.locator('html').evaluate((root, textScale) => {
+        root.style.fontSize = `${textScale * 100}%`;
+      }, TEXT_SCALE);
       for (const picture of await page.locator('img').filter({ visible: true }).all()) {
         await picture.scrollIntoViewIfNeeded();
         await picture.evaluate((image) => image.decode());

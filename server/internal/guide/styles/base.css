@@ -169,6 +169,9 @@ h3.stacked > [lang] {
   font-size: 0.8125rem;
   font-weight: 600;
 }
+.chip > [lang] {
+  word-break: keep-all;
+}
 .chip > [lang]::before {
   content: '· ';
 }

@@ -77,6 +77,9 @@
   color: var(--on-surface-variant);
 }
 
+.transport {
+  container-type: inline-size;
+}
 .transport li {
   display: grid;
   grid-template-columns: auto 1fr auto;
@@ -89,6 +92,14 @@
 }
 .transport .chips {
   grid-column: 1 / -1;
+}
+@container (width < 13rem) {
+  .transport li {
+    grid-template-columns: 1fr auto;
+  }
+  .transport .tile {
+    display: none;
+  }
 }
 .minutes {
   color: var(--on-surface-variant);
