@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, pressControl, pullToRefresh } from '../support/launchApp';
+import { launchApp, pressBottomTab, pressControl, pullToRefresh } from '../support/launchApp';
 
 test('acceptance check 11: a saved route that was deleted is no longer available and can be removed', async () => {
   const { server } = await launchApp({ path: 'guide/routes/route-deck' });
@@ -9,7 +9,7 @@ test('acceptance check 11: a saved route that was deleted is no longer available
   await pullToRefresh();
   await pressControl('Go back');
 
-  await pressControl('Saved');
+  await pressBottomTab('Saved');
   expect(screen.getByRole('button', { name: /No longer available/ })).toBeVisible();
 
   await pressControl('Remove To the observation deck from Saved');

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { launchApp, pressControl } from '../support/launchApp';
+import { launchApp, pressBottomTab, pressControl } from '../support/launchApp';
 
 /** Saves routes A and then B, so that B is listed first, and opens Saved. */
 async function launchWithSavedRoutes() {
@@ -9,7 +9,7 @@ async function launchWithSavedRoutes() {
   await app.openLink('ascent://guide/routes/route-mid');
   await pressControl('Save To lift bank B');
   await pressControl('Go back');
-  await pressControl('Saved');
+  await pressBottomTab('Saved');
   return app;
 }
 

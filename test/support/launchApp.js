@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { Platform, RefreshControl } from 'react-native';
 
 import App from '../../App';
 import { createMemoryStorage, createTestServices } from './createTestServices';
@@ -18,6 +18,11 @@ export async function advanceTime(durationMs = SETTLE_DURATION_MS) {
 export async function pressControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime();
+}
+
+/** React Navigation gives a bottom tab the role of a button on iOS. */
+export function pressBottomTab(name) {
+  return pressControl(name, Platform.OS === 'ios' ? 'button' : 'tab');
 }
 
 export async function typeText(label, text) {
