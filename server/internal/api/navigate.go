@@ -1,8 +1,10 @@
 package api
 
 import (
+	"bytes"
 	"net/http"
 	"strings"
+	"sync"
 	"time"
 
 	"github.com/bytedance/sonic"
@@ -55,12 +57,17 @@ func (h *handlers) navigate(c *gin.Context) error {
 	return writeUnchunkedJSON(c, h.Navigation.FindRoute(trip))
 }
 
+var responseBuffers = sync.Pool{New: func() any { return new(bytes.Buffer) }}
+
 // writeUnchunkedJSON sends body with a Content-Length. c.JSON sends a body of this size in chunks,
 // which takes one more write to the socket. Sonic gives the output of encoding/json in less time.
 func writeUnchunkedJSON(c *gin.Context, body any) error {
-	data, err := sonic.ConfigStd.Marshal(body)
+	buffer, _ := responseBuffers.Get().(*bytes.Buffer)
+	defer responseBuffers.Put(buffer)
+	buffer.Reset()
+	err := sonic.ConfigStd.NewEncoder(buffer).Encode(body)
 	if err == nil {
-		c.Data(http.StatusOK, "application/json; charset=utf-8", data)
+		c.Data(http.StatusOK, "application/json; charset=utf-8", buffer.Bytes())
 	}
 	return err
 }

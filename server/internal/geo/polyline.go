@@ -5,8 +5,8 @@ import "github.com/twpayne/go-polyline"
 const (
 	// fixedUnitsPerPolylineUnit converts 1e-7 degrees to the 1e-5 of a polyline of precision 5.
 	fixedUnitsPerPolylineUnit = 100
-	// polylineBytesPerPoint is enough for the spacing of street geometry, and only sizes a buffer.
-	polylineBytesPerPoint = 3
+	// typicalPolylineBytes only sizes a buffer, which stays on the stack because the size is constant.
+	typicalPolylineBytes = 8 << 10
 )
 
 // Line is a sequence of points joined by straight pieces.
@@ -32,7 +32,7 @@ func (l Line) Points() []Point {
 
 // EncodePolyline returns l as an encoded polyline of precision 5.
 func (l Line) EncodePolyline() string {
-	encoded := make([]byte, 0, polylineBytesPerPoint*len(l))
+	encoded := make([]byte, 0, typicalPolylineBytes)
 	var previousLat, previousLng int
 	for _, position := range l {
 		lat, lng := roundToPolylineUnits(position.Lat), roundToPolylineUnits(position.Lng)

@@ -20,8 +20,8 @@ type Step struct {
 	ExitNumber int `json:"exitNumber,omitempty"`
 }
 
-// typicalEdgesPerStep only sizes a buffer.
-const typicalEdgesPerStep = 4
+// typicalDraftCount only sizes a buffer, which stays on the stack because the size is constant.
+const typicalDraftCount = 256
 
 var compassDirections = []string{
 	"north", "northeast", "east", "southeast", "south", "southwest", "west", "northwest",
@@ -41,7 +41,7 @@ type draftStep struct {
 
 // listSteps returns the instructions for p. Their distances add up to the rounded length of p.
 func (n *network) listSteps(p path, style stepStyle) []Step {
-	drafts := style.mergeSteps(n.listDraftSteps(&p))
+	drafts := style.mergeSteps(n.appendDraftSteps(make([]draftStep, 0, typicalDraftCount), &p))
 	steps := make([]Step, 0, len(drafts)+1)
 	var travelledMeters float64
 	for _, draft := range drafts {
@@ -63,9 +63,8 @@ func (n *network) listSteps(p path, style stepStyle) []Step {
 	})
 }
 
-// listDraftSteps returns a step for the departure and for every junction that calls for one.
-func (n *network) listDraftSteps(p *path) []draftStep {
-	drafts := make([]draftStep, 0, len(p.edges)/typicalEdgesPerStep+1)
+// appendDraftSteps appends a step for the departure and for every junction that calls for one.
+func (n *network) appendDraftSteps(drafts []draftStep, p *path) []draftStep {
 	first := p.edges[0]
 	current := draftStep{maneuver: Depart, edge: first, way: n.way(first), point: p.snaps[forward].point}
 	if kind := current.way.Kind; kind.ChangesLevel() {
