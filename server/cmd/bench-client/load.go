@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"net/http"
 	"net/netip"
+	"runtime/debug"
 	"slices"
 	"strings"
 	"sync/atomic"
@@ -14,8 +15,12 @@ import (
 	"golang.org/x/sync/errgroup"
 )
 
-// responseTimeout is how long the last responses may take after the load's duration.
-const responseTimeout = 15 * time.Second
+const (
+	// responseTimeout is how long the last responses may take after the load's duration.
+	responseTimeout = 15 * time.Second
+	// gcPercent makes collections rare, because they would add to the measured latencies.
+	gcPercent = 1000
+)
 
 type loadOptions struct {
 	Address         netip.AddrPort
@@ -63,6 +68,7 @@ func generateLoad(options loadOptions) (loadResult, error) {
 	if err != nil {
 		return loadResult{}, err
 	}
+	debug.SetGCPercent(gcPercent)
 	startTime := time.Now()
 	l.endTime = startTime.Add(time.Duration(options.DurationSeconds * float64(time.Second)))
 	measurements := make([][]measurement, options.ConnectionCount)
