@@ -33,12 +33,13 @@ export function formatMinutes(totalMinutes, t, width = 'short') {
   return minutes === 0 ? hourText : `${hourText} ${minuteText}`;
 }
 
+/** A no-break space keeps the number and its unit on one line. */
 export function formatFileSize(sizeBytes) {
   const megabytes = sizeBytes / BYTES_PER_MEGABYTE;
   if (megabytes < 1) {
-    return `${Math.ceil(sizeBytes / 1000)} KB`;
+    return `${Math.ceil(sizeBytes / 1000)}\u00A0KB`;
   }
-  return `${megabytes.toFixed(megabytes < 10 ? 1 : 0)} MB`;
+  return `${megabytes.toFixed(megabytes < 10 ? 1 : 0)}\u00A0MB`;
 }
 
 export function formatLevelRange({ levelFrom, levelTo }, t) {

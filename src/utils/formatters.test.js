@@ -30,9 +30,9 @@ test.each([
 });
 
 test.each([
-  [480_000, '480 KB'],
-  [1_240_000, '1.2 MB'],
-  [62_000_000, '62 MB'],
+  [480_000, '480\u00A0KB'],
+  [1_240_000, '1.2\u00A0MB'],
+  [62_000_000, '62\u00A0MB'],
 ])('formatFileSize shows %i bytes as %s', (sizeBytes, expected) => {
   expect(formatFileSize(sizeBytes)).toBe(expected);
 });
