@@ -1,8 +1,9 @@
 import { array, nullable, number, optional, pattern, string, type } from 'superstruct';
 
+export const localizedTextSchema = type({ en: string() });
+
 // Each schema lists the fields without which a screen could not render the record.
 // Other fields are allowed, so that a newer server or a cache from an older release stays valid.
-const localizedText = type({ en: string() });
 const levelRange = { levelFrom: number(), levelTo: number() };
 const coordinate = { lat: number(), lng: number() };
 const optionalUrl = optional(nullable(string()));
@@ -13,26 +14,30 @@ function createListSchema(fields) {
 }
 
 export const contentSchemas = {
-  building: createListSchema({ name: localizedText, address: localizedText, ...coordinate }),
-  destinations: createListSchema({ kind: string(), name: localizedText, level: number() }),
-  'lobby-zones': createListSchema({ name: localizedText, ...levelRange }),
+  building: createListSchema({ name: localizedTextSchema, address: localizedTextSchema, ...coordinate }),
+  destinations: createListSchema({ kind: string(), name: localizedTextSchema, level: number() }),
+  'lobby-zones': createListSchema({ name: localizedTextSchema, ...levelRange }),
   routes: createListSchema({
-    title: localizedText,
-    steps: array(type({ text: localizedText, imageUrl: optionalUrl })),
+    title: localizedTextSchema,
+    steps: array(type({ text: localizedTextSchema, imageUrl: optionalUrl })),
   }),
-  'shuttle-lines': createListSchema({ name: localizedText, departures: array(departure) }),
-  holidays: createListSchema({ date: string(), name: localizedText }),
+  'shuttle-lines': createListSchema({ name: localizedTextSchema, departures: array(departure) }),
+  holidays: createListSchema({ date: string(), name: localizedTextSchema }),
   'transport-points': createListSchema({
     mode: string(),
-    name: localizedText,
-    lines: array(localizedText),
+    name: localizedTextSchema,
+    lines: array(localizedTextSchema),
     ...coordinate,
   }),
-  restaurants: createListSchema({ name: localizedText, photoUrl: optionalUrl }),
-  periodicals: createListSchema({ title: localizedText }),
-  issues: createListSchema({ title: localizedText, periodicalId: string(), pdfUrl: string() }),
-  'building-facts': createListSchema({ use: localizedText, colour: string(), ...levelRange }),
-  notices: createListSchema({ title: localizedText, severity: string(), suspendedLineIds: array(string()) }),
+  restaurants: createListSchema({ name: localizedTextSchema, photoUrl: optionalUrl }),
+  periodicals: createListSchema({ title: localizedTextSchema }),
+  issues: createListSchema({ title: localizedTextSchema, periodicalId: string(), pdfUrl: string() }),
+  'building-facts': createListSchema({ use: localizedTextSchema, colour: string(), ...levelRange }),
+  notices: createListSchema({
+    title: localizedTextSchema,
+    severity: string(),
+    suspendedLineIds: array(string()),
+  }),
 };
 
 export const CONTENT_TYPES = Object.keys(contentSchemas);

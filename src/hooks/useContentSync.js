@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { subscribeToLiveUpdates } from '../services/liveUpdates';
 import { refreshContent, refreshStaleContent } from '../store/contentSlice';
-import { selectIsForeground, selectIsMetered, selectIsOnline, selectNow } from '../store/deviceSlice';
+import { selectCanSync, selectIsMetered, selectNow } from '../store/deviceSlice';
 import { useServices } from './useServices';
 
 /** Keeps the content cache current while the app is online and in the foreground. */
@@ -12,16 +12,16 @@ export function useContentSync() {
   const dispatch = useDispatch();
   const now = useSelector(selectNow);
   const isMetered = useSelector(selectIsMetered);
-  const isActive = useSelector((state) => selectIsOnline(state) && selectIsForeground(state));
+  const canSync = useSelector(selectCanSync);
 
   useEffect(() => {
-    if (isActive) {
+    if (canSync) {
       dispatch(refreshStaleContent());
     }
-  }, [isActive, now, dispatch]);
+  }, [canSync, now, dispatch]);
 
   useEffect(() => {
-    if (!isActive) {
+    if (!canSync) {
       return undefined;
     }
     return subscribeToLiveUpdates(services, {
@@ -30,5 +30,5 @@ export function useContentSync() {
       onChange: (changedTypes) => dispatch(refreshContent(changedTypes)),
     });
     // A change between Wi-Fi and mobile data, which changes isMetered, ends a connection with no close event.
-  }, [isActive, isMetered, services, dispatch]);
+  }, [canSync, isMetered, services, dispatch]);
 }

@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
 
 import { createItemSelectors } from '../store/contentSlice';
-import { selectIsForeground, selectIsOnline, selectNow } from '../store/deviceSlice';
+import { selectCanSync, selectNow } from '../store/deviceSlice';
 import { useServices } from './useServices';
 
 const selectImagePaths = createSelector(
@@ -27,7 +27,7 @@ export function useImagePrefetch() {
   const { apiUrl, imageCache } = useServices();
   const imagePaths = useSelector(selectImagePaths);
   const now = useSelector(selectNow);
-  const isActive = useSelector((state) => selectIsOnline(state) && selectIsForeground(state));
+  const canSync = useSelector(selectCanSync);
   const requestedPaths = useRef(new Set());
 
   useEffect(() => {
@@ -38,8 +38,8 @@ export function useImagePrefetch() {
       }
     }
 
-    if (isActive) {
+    if (canSync) {
       imagePaths.filter((path) => !requestedPaths.current.has(path)).forEach(prefetchImage);
     }
-  }, [isActive, imagePaths, now, apiUrl, imageCache]);
+  }, [canSync, imagePaths, now, apiUrl, imageCache]);
 }

@@ -1,9 +1,10 @@
 import { array, boolean, enums, nullable, number, optional, pattern, size, string, type } from 'superstruct';
 
+import { localizedTextSchema } from '../config/contentSchemas';
 import { LEG_ICONS, MANEUVER_ICONS } from '../config/travel';
 import { readResponseBody } from './httpClient';
 
-const name = type({ en: string() });
+const name = localizedTextSchema;
 const place = type({ name, district: optional(name), lat: number(), lng: number() });
 const extent = { polyline: string(), distanceMeters: number(), durationSeconds: number() };
 const hexColour = optional(pattern(string(), /^#[0-9a-f]{6}$/i));

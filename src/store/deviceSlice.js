@@ -38,6 +38,7 @@ const deviceSlice = createSlice({
     selectIsOnline: (state) => state.isOnline,
     selectIsMetered: (state) => state.isMetered,
     selectIsForeground: (state) => state.isForeground,
+    selectCanSync: (state) => state.isOnline && state.isForeground,
     /** True if the user's stored records may be missing from the state for this launch. */
     selectHasReadFailed: (state) => state.hasReadFailed,
     selectHasWriteFailed: (state) => state.hasWriteFailed,
@@ -52,6 +53,7 @@ export const {
   selectIsOnline,
   selectIsMetered,
   selectIsForeground,
+  selectCanSync,
   selectHasReadFailed,
   selectHasWriteFailed,
 } = deviceSlice.selectors;

@@ -1,13 +1,13 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { number, record, string, type } from 'superstruct';
 
-const localizedText = type({ en: string() });
+import { localizedTextSchema } from '../config/contentSchemas';
 
 export const downloadsSchema = type({
   byIssueId: record(
     string(),
     type({
-      issue: type({ id: string(), periodicalId: string(), title: localizedText, sizeBytes: number() }),
+      issue: type({ id: string(), periodicalId: string(), title: localizedTextSchema, sizeBytes: number() }),
       fileName: string(),
       lastPage: number(),
     }),

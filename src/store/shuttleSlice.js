@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { array, nullable, number, string, type } from 'superstruct';
 
+import { localizedTextSchema } from '../config/contentSchemas';
 import { findReminderChange, getReminderId, hasDeparted } from '../utils/reminders';
 import { selectContentItems, selectOldestFetchTime } from './contentSlice';
 
@@ -8,7 +9,7 @@ export const SHUTTLE_CONTENT_TYPES = ['shuttle-lines', 'holidays', 'notices'];
 
 const reminderSchema = type({
   lineId: string(),
-  lineName: type({ en: string() }),
+  lineName: localizedTextSchema,
   departure: number(),
   leadMinutes: number(),
 });

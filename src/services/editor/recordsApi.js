@@ -1,6 +1,6 @@
 import { boolean, number, string, type } from 'superstruct';
 
-import { contentSchemas } from '../../config/contentSchemas';
+import { contentSchemas, localizedTextSchema } from '../../config/contentSchemas';
 import { listChangedFields } from '../../utils/editor/recordChanges';
 import {
   CONTENT_TAG,
@@ -90,7 +90,7 @@ export const {
       transformResponse: contentListOptions.transformResponse,
       query: ({ contentType, id }) => ({
         url: `${getRecordPath(contentType, id)}/references`,
-        schema: createItemsSchema({ recordId: string(), label: type({ en: string() }) }),
+        schema: createItemsSchema({ recordId: string(), label: localizedTextSchema }),
       }),
     }),
     getRecord: build.query({
